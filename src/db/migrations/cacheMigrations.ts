@@ -1,0 +1,20 @@
+import type { Migration } from '../migrateDatabase';
+
+export const CACHE_MIGRATIONS: Migration[] = [
+  [
+    `CREATE TABLE fileDigests (
+      path TEXT PRIMARY KEY,
+      sizeBytes INTEGER NOT NULL,
+      modifiedAtMs INTEGER NOT NULL,
+      sha256 TEXT NOT NULL,
+      isPaddedEicar INTEGER NOT NULL
+    ) WITHOUT ROWID`,
+    `CREATE TABLE verdicts (
+      sha256 TEXT PRIMARY KEY,
+      verdict TEXT NOT NULL,
+      name TEXT,
+      severity TEXT,
+      checkedAtMs INTEGER NOT NULL
+    ) WITHOUT ROWID`,
+  ],
+];

@@ -1,0 +1,1 @@
+export const SPEED_TEST_SCHEMA: string[] = [];

@@ -1,0 +1,7 @@
+import type { BackgroundWorker } from '../../types/background';
+import type { ServiceContext } from '../serviceContext';
+
+export function createCleanerFeature(_context: ServiceContext) {
+  const worker: BackgroundWorker = {};
+  return { services: {}, worker };
+}

@@ -1,0 +1,40 @@
+import type { InstalledApp } from '../../types/apps';
+import type { FileEntry } from '../../types/fileSystem';
+import type { FileDigest } from '../../types/scan';
+import type { Threat } from '../../types/threats';
+import { getExtension, getFileName } from '../../utils/paths';
+
+const EXECUTABLE_EXTENSIONS = new Set(
+  'apk apks apkm xapk aab dex jar so sh bin elf exe dll com scr bat cmd msi ps1 vbs js'.split(' '),
+);
+
+export type ScanItem =
+  | { kind: 'app'; app: InstalledApp }
+  | { kind: 'file'; file: FileEntry }
+  /** Another app's private file, read through the temporary copy `file`. */
+  | { kind: 'document'; file: FileEntry; uri: string; name: string };
+
+export interface HashedItem {
+  item: ScanItem;
+  /** One digest for each of the item's files, in the same order. */
+  digests: [FileDigest, ...FileDigest[]];
+}
+
+export function getItemFiles(item: ScanItem): FileEntry[] {
+  return item.kind === 'app' ? item.app.apkFiles : [item.file];
+}
+
+export function describeTarget(item: ScanItem): Pick<Threat, 'targetKind' | 'target' | 'label'> {
+  switch (item.kind) {
+    case 'app':
+      return { targetKind: 'app', target: item.app.packageName, label: item.app.label };
+    case 'file':
+      return { targetKind: 'file', target: item.file.path, label: getFileName(item.file.path) };
+    case 'document':
+      return { targetKind: 'file', target: item.uri, label: item.name };
+  }
+}
+
+export function isExecutablePath(path: string): boolean {
+  return EXECUTABLE_EXTENSIONS.has(getExtension(path));
+}

@@ -1,0 +1,104 @@
+import type { ScanStageName } from '../../types/scan';
+import { walkDirectories } from '../files/walkDirectories';
+import type { ServiceContext } from '../serviceContext';
+import { isExecutablePath, type ScanItem } from './scanItems';
+
+export interface ListingObserver {
+  signal: AbortSignal;
+  onItemsFound(itemCount: number): void;
+  onUnreadableDirectory(): void;
+}
+
+export interface ScanStage {
+  name: ScanStageName;
+  listItems(observer: ListingObserver): Promise<ScanItem[]>;
+}
+
+/** Returns the stages of a device scan in risk order. */
+export function createDeviceStages(
+  { appInventory, fileSystem }: Pick<ServiceContext, 'appInventory' | 'fileSystem'>,
+  scope: 'apps' | 'appsAndDownloads' | 'everything',
+): ScanStage[] {
+  /** Lists executables first, so that they are hashed and looked up first. */
+  async function listFiles(
+    rootPaths: string[],
+    excludedPaths: string[],
+    observer: ListingObserver,
+  ) {
+    const executables: ScanItem[] = [];
+    const otherFiles: ScanItem[] = [];
+    await walkDirectories(fileSystem, {
+      rootPaths,
+      excludedPaths,
+      signal: observer.signal,
+      onUnreadableDirectory: observer.onUnreadableDirectory,
+      onDirectory(_path, entries) {
+        for (const file of entries.filter(entry => entry.kind === 'file')) {
+          (isExecutablePath(file.path) ? executables : otherFiles).push({ kind: 'file', file });
+        }
+        observer.onItemsFound(executables.length + otherFiles.length);
+      },
+    });
+    return executables.concat(otherFiles);
+  }
+
+  const appsStage: ScanStage = {
+    name: 'apps',
+    listItems: async () => (await appInventory.listApps()).map(app => ({ kind: 'app', app })),
+  };
+
+  const downloadsStage: ScanStage = {
+    name: 'downloads',
+    async listItems(observer) {
+      const { downloadsPath } = await fileSystem.getStorageLayout();
+      const entry = await fileSystem.getEntry(downloadsPath);
+      return entry?.kind === 'directory' ? listFiles([downloadsPath], [], observer) : [];
+    },
+  };
+
+  const otherFilesStage: ScanStage = {
+    name: 'otherFiles',
+    async listItems(observer) {
+      const { volumePaths, downloadsPath } = await fileSystem.getStorageLayout();
+      return listFiles(volumePaths, [downloadsPath], observer);
+    },
+  };
+
+  const stagesByScope = {
+    apps: [appsStage],
+    appsAndDownloads: [appsStage, downloadsStage],
+    everything: [appsStage, downloadsStage, otherFilesStage],
+  };
+  return stagesByScope[scope];
+}
+
+/** Returns the stage that lists picked or shared documents, and a function that deletes their copies. */
+export function createDocumentStage(
+  { documentProvider, fileSystem }: Pick<ServiceContext, 'documentProvider' | 'fileSystem'>,
+  uris: string[],
+) {
+  const openings = uris.map(async uri => ({ uri, ...(await documentProvider.openDocument(uri)) }));
+  const settledOpenings = Promise.allSettled(openings);
+
+  const stage: ScanStage = {
+    name: 'chosenFiles',
+    listItems: () =>
+      Promise.all(
+        openings.map(async (opening): Promise<ScanItem> => {
+          const { uri, name, path, isCopy } = await opening;
+          const file = await fileSystem.getEntry(path);
+          if (file === null) throw new Error(`opened document does not exist: path=${path}`);
+          return isCopy ? { kind: 'document', file, uri, name } : { kind: 'file', file };
+        }),
+      ),
+  };
+
+  async function deleteCopies() {
+    for (const opening of await settledOpenings) {
+      if (opening.status === 'fulfilled' && opening.value.isCopy)
+        await fileSystem.deleteFile(opening.value.path);
+    }
+  }
+
+  return { stage, deleteCopies };
+}

@@ -1,0 +1,3 @@
+export interface AppLockDeviceDependencies {}
+
+export type AppLockEvent = { type: 'visibleAppsChanged'; packageNames: string[] };

@@ -1,0 +1,35 @@
+import type { Emitter } from '../utils/createEmitter';
+
+/** Names the stored or in-memory data that has changed. Stores reload on their topics. */
+export type ChangeTopic =
+  | 'allowItems'
+  | 'appLock'
+  | 'apps'
+  | 'cleaner'
+  | 'cleanRuns'
+  | 'definitions'
+  | 'diagnostics'
+  | 'launchRequest'
+  | 'lockedApps'
+  | 'onboarding'
+  | 'overlay'
+  | 'permissions'
+  | 'privacyFindings'
+  | 'realtime'
+  | 'scanActivity'
+  | 'scanRuns'
+  | 'settings'
+  | 'speedTestActivity'
+  | 'speedTests'
+  | 'threats'
+  | 'usage'
+  | 'usageGoals'
+  | 'vault'
+  | 'vaultActivity'
+  | 'vaultItems'
+  | 'vpn'
+  | 'vpnSessions'
+  | 'wifi'
+  | 'wifiScans';
+
+export type Changes = Emitter<ChangeTopic>;

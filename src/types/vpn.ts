@@ -1,0 +1,3 @@
+export interface VpnRemoteDependencies {}
+
+export type VpnEvent = never;

@@ -1,0 +1,3 @@
+export interface WebShieldDeviceDependencies {}
+
+export type WebShieldEvent = never;

@@ -1,0 +1,5 @@
+export interface WifiDeviceDependencies {}
+
+export interface WifiRemoteDependencies {}
+
+export type WifiEvent = never;

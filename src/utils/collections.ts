@@ -1,0 +1,11 @@
+export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {
+  const chunks: Item[][] = [];
+  for (let index = 0; index < items.length; index += chunkSize) {
+    chunks.push(items.slice(index, index + chunkSize));
+  }
+  return chunks;
+}
+
+export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
+  return items.reduce((sum, item) => sum + getValue(item), 0);
+}

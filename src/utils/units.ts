@@ -1,0 +1,9 @@
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+// Decimal units, as in Android's storage settings.
+export const KILOBYTE = 1000;
+export const MEGABYTE = 1000 * KILOBYTE;
+export const GIGABYTE = 1000 * MEGABYTE;
