@@ -1,0 +1,3 @@
+export function CleanerTile() {
+  return null;
+}

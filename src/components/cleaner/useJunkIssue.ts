@@ -1,0 +1,5 @@
+import type { AlertCardProps } from '../common/AlertCard';
+
+export function useJunkIssue(): AlertCardProps | null {
+  return null;
+}

@@ -1,0 +1,26 @@
+import { Component, type PropsWithChildren } from 'react';
+import { ErrorState } from './ErrorState';
+import { ScreenFrame } from './ScreenFrame';
+
+type ErrorBoundaryProps = PropsWithChildren<{ onError(error: unknown): void }>;
+
+export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boolean }> {
+  override state = { hasError: false };
+
+  static getDerivedStateFromError() {
+    return { hasError: true };
+  }
+
+  override componentDidCatch(error: unknown) {
+    this.props.onError(error);
+  }
+
+  override render() {
+    if (!this.state.hasError) return this.props.children;
+    return (
+      <ScreenFrame>
+        <ErrorState onRetry={() => this.setState({ hasError: false })} />
+      </ScreenFrame>
+    );
+  }
+}

@@ -1,0 +1,83 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import type { StoreState } from '../../hooks/useAppStore';
+import { RADIUS, SPACING } from '../../theme/metrics';
+import { useTheme } from '../../theme/ThemeProvider';
+import { Divider } from './Divider';
+import { Header } from './Header';
+import type { ScreenProps } from './Screen';
+import { ScreenFooter, ScreenFrame, screenStyles } from './ScreenFrame';
+import { StoreContent } from './StoreContent';
+
+interface ListScreenProps<Item> extends ScreenProps {
+  /** Supplies the loading and error states. */
+  state: StoreState<unknown>;
+  items: readonly Item[] | undefined;
+  getKey(item: Item): string;
+  renderItem(item: Item): ReactElement;
+  emptyState: ReactNode;
+  /** `rows` joins the items in one card. `cards` spaces out items that are cards themselves. */
+  itemLayout?: 'rows' | 'cards';
+}
+
+function CardGap() {
+  return <View style={styles.cardGap} />;
+}
+
+/** A header over a virtualized list. `children` scroll with the list, above its first item. */
+export function ListScreen<Item>(props: ListScreenProps<Item>) {
+  const {
+    state,
+    items = [],
+    getKey,
+    renderItem,
+    emptyState,
+    itemLayout = 'rows',
+    footer,
+    children,
+    ...headerProps
+  } = props;
+  const { colors } = useTheme();
+
+  function renderRow(item: Item, index: number) {
+    const edgeStyles = [
+      index === 0 && styles.firstRow,
+      index === items.length - 1 && styles.lastRow,
+    ];
+    return (
+      <View style={[styles.row, edgeStyles, { backgroundColor: colors.surface }]}>
+        {renderItem(item)}
+      </View>
+    );
+  }
+
+  return (
+    <ScreenFrame>
+      <Header {...headerProps} />
+      <FlatList
+        data={items}
+        keyExtractor={getKey}
+        renderItem={({ item, index }) =>
+          itemLayout === 'rows' ? renderRow(item, index) : renderItem(item)
+        }
+        ItemSeparatorComponent={itemLayout === 'rows' ? Divider : CardGap}
+        ListHeaderComponent={children ? <View style={styles.listHeader}>{children}</View> : null}
+        ListEmptyComponent={<StoreContent state={state}>{() => emptyState}</StoreContent>}
+        initialNumToRender={14}
+        windowSize={7}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[screenStyles.column, screenStyles.content, styles.list]}
+      />
+      <ScreenFooter>{footer}</ScreenFooter>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: 0 },
+  listHeader: { gap: SPACING.md, paddingBottom: SPACING.md },
+  row: { overflow: 'hidden' },
+  firstRow: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  lastRow: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+  cardGap: { height: SPACING.md },
+});

@@ -1,0 +1,113 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
+import type { Tone } from '../../theme/colors';
+import { SPACING } from '../../theme/metrics';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Touchable } from './Touchable';
+
+export interface RowProps {
+  title: string;
+  subtitle?: string;
+  /** Emphasizes the subtitle as a status, such as "Needs permission". */
+  subtitleTone?: Tone;
+  icon?: IconName;
+  tone?: Tone;
+  /** Replaces the icon tile, for example with an AppIcon. */
+  leading?: ReactNode;
+  value?: string;
+  /** Passive content at the end, such as a Badge. */
+  trailing?: ReactNode;
+  /** A button of its own at the end. On a narrow screen it moves below the text. */
+  action?: ReactNode;
+  /** Content below the subtitle, such as a ProgressBar. */
+  children?: ReactNode;
+  /** Makes the whole row a switch, checkbox or radio button, with no chevron. */
+  control?: { role: 'switch' | 'checkbox' | 'radio'; isChecked: boolean };
+  hasChevron?: boolean;
+  isDisabled?: boolean;
+  onPress?(): void;
+}
+
+export function Row({
+  title,
+  subtitle,
+  subtitleTone,
+  icon,
+  value,
+  action,
+  control,
+  onPress,
+  ...props
+}: RowProps) {
+  const { isNarrow } = useLayout();
+  const hasChevron = props.hasChevron ?? Boolean(onPress && !control && !action);
+  const mainStyle = [styles.main, !isNarrow && styles.flexible];
+  const content = (
+    <>
+      {props.leading ?? (icon && <IconTile icon={icon} tone={props.tone} />)}
+      <View style={styles.flexible}>
+        <AppText variant="rowTitle">{title}</AppText>
+        {subtitle ? (
+          <AppText
+            variant="caption"
+            color={subtitleTone ?? 'textMuted'}
+            style={subtitleTone && styles.status}
+          >
+            {subtitle}
+          </AppText>
+        ) : null}
+        {props.children}
+      </View>
+      {value ? (
+        <AppText variant="rowTitle" style={styles.value}>
+          {value}
+        </AppText>
+      ) : null}
+      {props.trailing}
+      {hasChevron && <Icon name="chevron-right" color="textMuted" />}
+    </>
+  );
+
+  return (
+    <View style={!isNarrow && styles.horizontal}>
+      {onPress ? (
+        <Touchable
+          role={control?.role ?? 'button'}
+          aria-checked={control?.isChecked}
+          disabled={props.isDisabled}
+          onPress={onPress}
+          style={mainStyle}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View accessible style={mainStyle}>
+          {content}
+        </View>
+      )}
+      {action ? (
+        <View style={isNarrow ? styles.actionBelow : styles.actionBeside}>{action}</View>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  horizontal: { flexDirection: 'row', alignItems: 'center' },
+  main: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.base,
+    paddingVertical: 11,
+  },
+  flexible: { flex: 1 },
+  status: { fontWeight: '500' },
+  value: { maxWidth: '40%', textAlign: 'right' },
+  actionBeside: { paddingRight: SPACING.md, paddingVertical: SPACING.sm },
+  actionBelow: { paddingHorizontal: SPACING.base, paddingBottom: SPACING.md },
+});

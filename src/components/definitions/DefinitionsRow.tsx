@@ -1,0 +1,3 @@
+export function DefinitionsRow() {
+  return null;
+}

@@ -1,0 +1,75 @@
+import { useLocale } from '../../hooks/useLocale';
+import { usePermission } from '../../hooks/usePermission';
+import type { ScanRun } from '../../types/scan';
+import { Button } from '../common/Button';
+import { Row, type RowProps } from '../common/Row';
+import { RowGroup } from '../common/RowGroup';
+
+/** Lists what a run did not check, or checked only in part. */
+export function ScanCoverage({ scanRun }: { scanRun: ScanRun }) {
+  const { t } = useLocale();
+  const storage = usePermission('storage');
+  const { status, itemsCheckedLocally, itemsSkipped, directoriesSkipped } = scanRun;
+  const rows: RowProps[] = [];
+
+  // With no threats to list, ScanVerdict states this.
+  if (status !== 'done' && scanRun.threatsFound > 0) {
+    rows.push({
+      icon: 'hourglass-disabled',
+      tone: 'warning',
+      title: t(`scan.incomplete.${status}.title`),
+      subtitle: t(`scan.incomplete.${status}.message`),
+    });
+  }
+  if (scanRun.appsOnly) {
+    rows.push({
+      icon: 'folder-off',
+      tone: 'warning',
+      title: t('scan.coverage.appsOnly'),
+      subtitle: t(
+        storage.isGranted ? 'scan.coverage.scanAgainForFiles' : 'scan.coverage.needsStorage',
+      ),
+      action: !storage.isGranted && (
+        <Button
+          label={t('common.allow')}
+          variant="tonal"
+          isCompact
+          onPress={storage.requestPermission}
+        />
+      ),
+    });
+  }
+  if (scanRun.offline || (status === 'done' && itemsCheckedLocally > 0)) {
+    rows.push({
+      icon: scanRun.offline ? 'cloud-off' : 'cloud-sync',
+      title: t(scanRun.offline ? 'scan.coverage.offline' : 'scan.coverage.lookupsUnfinished'),
+      subtitle:
+        itemsCheckedLocally > 0
+          ? t('scan.coverage.checkedLocally', { count: itemsCheckedLocally })
+          : t('scan.coverage.savedVerdicts'),
+    });
+  }
+  if (itemsSkipped > 0) {
+    rows.push({
+      icon: 'block',
+      title: t('scan.coverage.itemsSkipped', { count: itemsSkipped }),
+      subtitle: t('scan.coverage.itemsSkippedReason'),
+    });
+  }
+  if (directoriesSkipped > 0) {
+    rows.push({
+      icon: 'folder-off',
+      title: t('scan.coverage.directoriesSkipped', { count: directoriesSkipped }),
+      subtitle: t('scan.coverage.directoriesSkippedReason'),
+    });
+  }
+
+  if (rows.length === 0) return null;
+  return (
+    <RowGroup>
+      {rows.map(row => (
+        <Row key={row.title} tone="neutral" {...row} />
+      ))}
+    </RowGroup>
+  );
+}

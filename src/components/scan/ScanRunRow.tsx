@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { useLocale } from '../../hooks/useLocale';
+import type { Tone } from '../../theme/colors';
+import type { ScanRun, ScanType } from '../../types/scan';
+import { AppText } from '../common/AppText';
+import type { IconName } from '../common/Icon';
+import { Row } from '../common/Row';
+import { getIncompleteReason } from './ScanVerdict';
+
+export const SCAN_TYPE_ICONS: Record<ScanType, IconName> = {
+  full: 'radar',
+  quick: 'bolt',
+  file: 'find-in-page',
+  scheduled: 'schedule',
+};
+
+export function ScanRunRow({ scanRun }: { scanRun: ScanRun }) {
+  const { t, formatDateTime } = useLocale();
+  const navigation = useNavigation();
+
+  function describeOutcome(): { label: string; tone: Tone } {
+    const reason = getIncompleteReason(scanRun);
+    if (scanRun.threatsFound > 0)
+      return { label: t('threats.found', { count: scanRun.threatsFound }), tone: 'danger' };
+    if (reason) return { label: t(`scan.incomplete.${reason}.title`), tone: 'neutral' };
+    return { label: t('scan.results.noThreats'), tone: 'success' };
+  }
+
+  function openRun() {
+    if (scanRun.status === 'running' && !scanRun.paused) navigation.navigate('ScanProgress');
+    else navigation.navigate('ScanResults', { scanRunId: scanRun.id });
+  }
+
+  const { label, tone } = describeOutcome();
+  const facts = [
+    formatDateTime(scanRun.startedAt),
+    t('scan.history.items', { count: scanRun.itemsChecked }),
+  ];
+  if (scanRun.offline) facts.push(t('scan.coverage.offline'));
+
+  return (
+    <Row
+      icon={SCAN_TYPE_ICONS[scanRun.type]}
+      tone={tone}
+      title={t(`scan.types.${scanRun.type}`)}
+      subtitle={label}
+      subtitleTone={tone}
+      onPress={openRun}
+    >
+      <AppText variant="caption" color="textMuted">
+        {facts.join(' · ')}
+      </AppText>
+    </Row>
+  );
+}

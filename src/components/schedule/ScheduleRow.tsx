@@ -1,0 +1,3 @@
+export function ScheduleRow() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BlockedSitesRow() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LinkCheckRow() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WebShieldRow() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function useBlockedSiteCount(): number | undefined {
+  return undefined;
+}

@@ -1,0 +1,5 @@
+import type { AlertCardProps } from '../common/AlertCard';
+
+export function useWifiIssue(): AlertCardProps | null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { AppLockDeviceDependencies } from '../../types/appLock';
+
+export function createAppLockAdapters(): AppLockDeviceDependencies {
+  return {};
+}

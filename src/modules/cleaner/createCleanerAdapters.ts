@@ -1,0 +1,5 @@
+import type { CleanerDeviceDependencies } from '../../types/cleaner';
+
+export function createCleanerAdapters(): CleanerDeviceDependencies {
+  return {};
+}

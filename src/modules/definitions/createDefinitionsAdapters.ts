@@ -1,0 +1,5 @@
+import type { DefinitionsDeviceDependencies } from '../../types/definitions';
+
+export function createDefinitionsAdapters(): DefinitionsDeviceDependencies {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { InsightsDeviceDependencies } from '../../types/insights';
+
+export function createInsightsAdapters(): InsightsDeviceDependencies {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PrivacyDeviceDependencies } from '../../types/privacy';
+
+export function createPrivacyAdapters(): PrivacyDeviceDependencies {
+  return {};
+}

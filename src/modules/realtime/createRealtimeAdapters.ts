@@ -1,0 +1,5 @@
+import type { RealtimeDeviceDependencies } from '../../types/realtime';
+
+export function createRealtimeAdapters(): RealtimeDeviceDependencies {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SettingsDeviceDependencies } from '../../types/settings';
+
+export function createSettingsAdapters(): SettingsDeviceDependencies {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { VaultDeviceDependencies } from '../../types/vault';
+
+export function createVaultAdapters(): VaultDeviceDependencies {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { WebShieldDeviceDependencies } from '../../types/webShield';
+
+export function createWebShieldAdapters(): WebShieldDeviceDependencies {
+  return {};
+}

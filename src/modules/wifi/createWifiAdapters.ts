@@ -1,0 +1,5 @@
+import type { WifiDeviceDependencies } from '../../types/wifi';
+
+export function createWifiAdapters(): WifiDeviceDependencies {
+  return {};
+}

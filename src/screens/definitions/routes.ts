@@ -1,0 +1,5 @@
+import type { RouteTable } from '../../navigation/tabs';
+
+export type DefinitionsRouteParams = {};
+
+export const DEFINITIONS_ROUTES: RouteTable<DefinitionsRouteParams> = {};

@@ -1,0 +1,5 @@
+import type { RouteTable } from '../../navigation/tabs';
+
+export type PrivacyRouteParams = {};
+
+export const PRIVACY_ROUTES: RouteTable<PrivacyRouteParams> = {};

@@ -1,0 +1,5 @@
+import type { RouteTable } from '../../navigation/tabs';
+
+export type VaultRouteParams = {};
+
+export const VAULT_ROUTES: RouteTable<VaultRouteParams> = {};

@@ -1,0 +1,5 @@
+import type { RouteTable } from '../../navigation/tabs';
+
+export type VpnRouteParams = {};
+
+export const VPN_ROUTES: RouteTable<VpnRouteParams> = {};
