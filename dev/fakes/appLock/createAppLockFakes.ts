@@ -1,0 +1,5 @@
+import type { FakeCore } from '../createFakeCore';
+
+export function createAppLockFakes(_core: FakeCore) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { FakeCore } from '../createFakeCore';
+
+export function createPrivacyFakes(_core: FakeCore) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { FakeCore } from '../createFakeCore';
+
+export function createWebShieldFakes(_core: FakeCore) {
+  return {};
+}

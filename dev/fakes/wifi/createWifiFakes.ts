@@ -1,0 +1,5 @@
+import type { FakeCore } from '../createFakeCore';
+
+export function createWifiFakes(_core: FakeCore) {
+  return {};
+}

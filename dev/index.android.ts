@@ -1,0 +1,17 @@
+/** The entry of `npm run android:dev`: the real phone, with fakes in place of the owner's endpoints. */
+import { createAndroidAdapters } from '../src/modules/createAndroidAdapters';
+import { registerApp } from '../src/modules/registerApp';
+import {
+  createFakeReputationService,
+  createFakeUrlReputationService,
+} from './fakes/createFakeReputationServices';
+import { SimulatedServicesBanner } from './SimulatedServicesBanner';
+
+registerApp(
+  {
+    ...createAndroidAdapters(),
+    reputationService: createFakeReputationService(),
+    urlReputationService: createFakeUrlReputationService(),
+  },
+  SimulatedServicesBanner,
+);

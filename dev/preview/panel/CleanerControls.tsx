@@ -1,0 +1,3 @@
+export function CleanerControls() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DefinitionsControls() {
+  return null;
+}

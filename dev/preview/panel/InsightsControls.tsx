@@ -1,0 +1,3 @@
+export function InsightsControls() {
+  return null;
+}

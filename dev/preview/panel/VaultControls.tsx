@@ -1,0 +1,3 @@
+export function VaultControls() {
+  return null;
+}

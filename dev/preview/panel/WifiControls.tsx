@@ -1,0 +1,3 @@
+export function WifiControls() {
+  return null;
+}

@@ -1,0 +1,26 @@
+import type { FakePhone } from '../fakes/createFakePhone';
+import { installAppSamples } from './appSamples';
+import { installCleanerSamples } from './cleanerSamples';
+import { installFileSamples } from './fileSamples';
+import { installInsightsSamples } from './insightsSamples';
+import { installPrivacySamples } from './privacySamples';
+import { installThreatSamples } from './threatSamples';
+import { installVaultSamples } from './vaultSamples';
+import { installWebShieldSamples } from './webShieldSamples';
+import { installWifiSamples } from './wifiSamples';
+
+/** Fills an empty phone with invented apps, files, networks and usage. */
+export async function installSampleData(phone: FakePhone) {
+  const installers = [
+    installAppSamples,
+    installFileSamples,
+    installThreatSamples,
+    installCleanerSamples,
+    installInsightsSamples,
+    installPrivacySamples,
+    installVaultSamples,
+    installWebShieldSamples,
+    installWifiSamples,
+  ];
+  for (const installSamples of installers) await installSamples(phone);
+}

@@ -1,0 +1,3 @@
+import type { FakePhone } from '../fakes/createFakePhone';
+
+export async function installPrivacySamples(_phone: FakePhone) {}

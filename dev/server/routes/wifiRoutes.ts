@@ -1,0 +1,6 @@
+import type { Route } from '../http';
+
+export function createWifiRoutes() {
+  const routes: Route[] = [];
+  return { routes };
+}
