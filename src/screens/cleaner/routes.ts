@@ -1,5 +1,8 @@
 import type { RouteTable } from '../../navigation/tabs';
+import { CleanerScreen } from './CleanerScreen';
 
-export type CleanerRouteParams = {};
+export type CleanerRouteParams = { Cleaner: undefined };
 
-export const CLEANER_ROUTES: RouteTable<CleanerRouteParams> = {};
+export const CLEANER_ROUTES: RouteTable<CleanerRouteParams> = {
+  Cleaner: { component: CleanerScreen, tab: 'Performance' },
+};
