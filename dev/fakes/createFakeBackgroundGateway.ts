@@ -16,11 +16,11 @@ export function createFakeBackgroundGateway(
   let isStartRefused = false;
 
   /** Starts or stops the service. Returns false if its start was refused. */
-  function synchronizeService(): boolean {
+  function synchronizeService(isStartAllowed = !isStartRefused): boolean {
     const isNeeded =
       enabledMonitors.size > 0 || [...activeTasks.values()].some(task => task.isLong);
     if (isNeeded === isRunning) return true;
-    if (isNeeded && isStartRefused) return false;
+    if (isNeeded && !isStartAllowed) return false;
     isRunning = isNeeded;
     if (isRunning) void sendDeviceEvent({ type: 'protectionServiceStarted' });
     return true;
@@ -53,6 +53,8 @@ export function createFakeBackgroundGateway(
     /** Android 12 and later refuse a start from the background. */
     setStartRefused: (isRefused: boolean) => void (isStartRefused = isRefused),
     synchronizeService,
+    /** Android always allows a start after a boot or an app update. */
+    restoreService: () => void synchronizeService(true),
 
     /** The service and all tasks end with the process. */
     handleProcessDeath() {

@@ -1,4 +1,6 @@
 export interface RealtimeDeviceDependencies {}
 
 export type RealtimeEvent =
-  { type: 'packageChanged'; packageName: string } | { type: 'packageRemoved'; packageName: string };
+  | { type: 'deviceBooted' }
+  | { type: 'packageChanged'; packageName: string }
+  | { type: 'packageRemoved'; packageName: string };

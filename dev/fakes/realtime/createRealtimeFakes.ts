@@ -1,5 +1,6 @@
 import type { FakeCore } from '../createFakeCore';
+import { createFakePeriodicJob } from './createFakePeriodicJob';
 
-export function createRealtimeFakes(_core: FakeCore) {
-  return {};
+export function createRealtimeFakes(core: FakeCore) {
+  return { periodicJob: createFakePeriodicJob(core) };
 }

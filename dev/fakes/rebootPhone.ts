@@ -1,0 +1,10 @@
+import type { FakePhone } from './createFakePhone';
+
+/** Mirrors a reboot and BootReceiver.kt. Resolves with the services of the app's new process. */
+export async function rebootPhone({ appProcess, backgroundGateway, clock }: FakePhone) {
+  appProcess.killProcess();
+  clock.restartUptime();
+  backgroundGateway.restoreService();
+  await appProcess.sendDeviceEvent({ type: 'deviceBooted' });
+  return appProcess.getServices();
+}
