@@ -1,1 +1,7 @@
-export interface InsightsDeviceDependencies {}
+import type { TimeZone } from './timeZone';
+
+export interface InsightsDeviceDependencies {
+  timeZone: TimeZone;
+}
+
+export type InsightsEvent = { type: 'goalTimerExpired' };

@@ -1,5 +1,6 @@
 import type { FakeCore } from '../createFakeCore';
+import { createFakeTimeZone } from '../createFakeTimeZone';
 
 export function createInsightsFakes(_core: FakeCore) {
-  return {};
+  return { timeZone: createFakeTimeZone() };
 }

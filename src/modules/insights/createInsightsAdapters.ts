@@ -1,5 +1,6 @@
 import type { InsightsDeviceDependencies } from '../../types/insights';
+import NativeTimeZone from '../specs/NativeTimeZone';
 
 export function createInsightsAdapters(): InsightsDeviceDependencies {
-  return {};
+  return { timeZone: NativeTimeZone };
 }

@@ -1,5 +1,10 @@
 import type { RouteTable } from '../../navigation/tabs';
+import { AppUsageScreen } from './AppUsageScreen';
 
-export type InsightsRouteParams = {};
+export type InsightsRouteParams = {
+  AppUsage: { packageName: string };
+};
 
-export const INSIGHTS_ROUTES: RouteTable<InsightsRouteParams> = {};
+export const INSIGHTS_ROUTES: RouteTable<InsightsRouteParams> = {
+  AppUsage: { component: AppUsageScreen, tab: 'Insights' },
+};
