@@ -1,0 +1,32 @@
+import { parseWebUrl } from './webUrl';
+
+/** Names that the WHATWG parser only lower-cases: ASCII, no punycode, and no number as the last label. */
+const PLAIN_DOMAIN = /^(?!.*xn--)(?:[\w-]+\.)*[a-z][\w-]*$/i;
+const URL_DELIMITER = /[\s/\\?#@]/;
+const IPV4_ADDRESS = /^\d+\.\d+\.\d+\.\d+$/;
+const IPV6_ADDRESS = /^\[?([\da-f.]*:[\da-f:.]*)(?:%[\w.-]+)?\]?$/i;
+
+export function removeTrailingDots(hostname: string): string {
+  let endIndex = hostname.length;
+  while (hostname[endIndex - 1] === '.') endIndex--;
+  return hostname.slice(0, endIndex);
+}
+
+/**
+ * Returns a domain name or IP address as definitions store it: lower-case ASCII (punycode) with no
+ * trailing dot, IPv4 in dotted decimal, IPv6 compressed and in brackets. Returns null if `text` is
+ * anything but a host, such as a host with a port or path.
+ */
+export function normalizeHost(text: string): string | null {
+  const host = text.trim();
+  if (PLAIN_DOMAIN.test(host)) return host.toLowerCase();
+  const ipv6Address = IPV6_ADDRESS.exec(host)?.[1];
+  if (!ipv6Address && (URL_DELIMITER.test(host) || host.includes(':'))) return null;
+  const url = parseWebUrl(`http://${ipv6Address ? `[${ipv6Address}]` : host}/`);
+  return (url && removeTrailingDots(url.hostname)) || null;
+}
+
+/** `host` must be normalized. */
+export function isIpAddress(host: string): boolean {
+  return host.startsWith('[') || IPV4_ADDRESS.test(host);
+}

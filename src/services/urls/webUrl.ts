@@ -1,0 +1,23 @@
+// eslint-disable-next-line @typescript-eslint/triple-slash-reference -- An ambient module cannot be imported.
+/// <reference path="./urlStateMachine.d.ts" />
+import './installTextDecoder';
+import { parseURL, serializeHost, serializePath } from 'whatwg-url/lib/url-state-machine';
+
+/** An http or https URL. Credentials and fragment are dropped, so no code can send or store them. */
+export interface WebUrl {
+  scheme: 'http' | 'https';
+  /** ASCII and lower case. An IPv6 address is in brackets. */
+  hostname: string;
+  port: number | null;
+  path: string;
+  query: string | null;
+}
+
+/** Parses an absolute URL by the WHATWG URL Standard. Returns null if it is invalid or has another scheme. */
+export function parseWebUrl(text: string): WebUrl | null {
+  const record = parseURL(text);
+  if (!record || record.host === null) return null;
+  const { scheme, host, port, query } = record;
+  if (scheme !== 'http' && scheme !== 'https') return null;
+  return { scheme, hostname: serializeHost(host), port, path: serializePath(record), query };
+}
