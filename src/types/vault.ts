@@ -1,1 +1,5 @@
-export interface VaultDeviceDependencies {}
+import type { SecretStore } from './secrets';
+
+export interface VaultDeviceDependencies {
+  secretStore: SecretStore;
+}

@@ -1,5 +1,6 @@
 import type { FakeCore } from '../createFakeCore';
+import { createFakeSecretStore } from './createFakeSecretStore';
 
-export function createVaultFakes(_core: FakeCore) {
-  return {};
+export function createVaultFakes(core: FakeCore) {
+  return { secretStore: createFakeSecretStore(core) };
 }

@@ -1,5 +1,6 @@
 import type { VaultDeviceDependencies } from '../../types/vault';
+import { createSecretStore } from './createSecretStore';
 
 export function createVaultAdapters(): VaultDeviceDependencies {
-  return {};
+  return { secretStore: createSecretStore() };
 }
