@@ -2,6 +2,7 @@ import type { SqlJsStatic } from 'sql.js';
 import type { WebCrypto } from '../../src/types/crypto';
 import { createFakeAppInventory } from './createFakeAppInventory';
 import { createFakeAppProcess } from './createFakeAppProcess';
+import { createFakeArchiveReader } from './createFakeArchiveReader';
 import { createFakeBackgroundGateway } from './createFakeBackgroundGateway';
 import { createFakeClock } from './createFakeClock';
 import { createFakeConnectivity } from './createFakeConnectivity';
@@ -51,6 +52,7 @@ export function createFakeCore({ sqlJs, crypto, savedState }: FakeCoreOptions) {
     fileSystem,
     backgroundGateway,
     appInventory: createFakeAppInventory(state, clock, fileSystem, dialogs),
+    archiveReader: createFakeArchiveReader(fileSystem),
     backButton: createFakeBackButton(),
     databaseDriver: createFakeDatabaseDriver(state, sqlJs, fileSystem),
     display: createFakeDisplay(appProcess.sendDeviceEvent),

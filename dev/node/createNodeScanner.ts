@@ -1,4 +1,4 @@
-import { webcrypto } from 'node:crypto';
+import { createHash, webcrypto } from 'node:crypto';
 import { openDatabases } from '../../src/db/openDatabases';
 import { createAppService } from '../../src/services/apps/createAppService';
 import { createPermissionService } from '../../src/services/permissions/createPermissionService';
@@ -11,6 +11,7 @@ import type { Definitions } from '../../src/types/definitions';
 import type { FileSystem } from '../../src/types/fileSystem';
 import type { ReputationService } from '../../src/types/reputation';
 import { createEmitter } from '../../src/utils/createEmitter';
+import { createFakeArchiveReader } from '../fakes/createFakeArchiveReader';
 import { createFakeClock } from '../fakes/createFakeClock';
 import { createFakeConnectivity } from '../fakes/createFakeConnectivity';
 import { createFakeDialogs } from '../fakes/createFakeDialogs';
@@ -56,6 +57,7 @@ export async function createNodeScanner({
     connectivity,
     appInventory,
     apps: createAppService({ appInventory, changes }),
+    archiveReader: createFakeArchiveReader(options.fileSystem, () => createHash('sha256')),
     clock: createFakeClock(phoneState),
     crypto: webcrypto as WebCrypto,
     diagnostics: {

@@ -82,6 +82,13 @@ export const SCENES: Scene[] = [
     },
   },
   {
+    name: 'threat-guide',
+    async setUp(preview) {
+      await preview.openRoute('ThreatGuide', { category: 'stalkerware' });
+      await preview.app.frameLocator('iframe').getByRole('list').waitFor();
+    },
+  },
+  {
     name: 'threat-confirm-delete',
     async setUp(preview) {
       await runFullScan(preview);

@@ -1,11 +1,16 @@
-import type { Database } from '../types/database';
+import type { Database, SqlStatement } from '../types/database';
 import type { FileEntry } from '../types/fileSystem';
-import type { FileDigest } from '../types/scan';
+import type { ArchiveEntryDigest, ContentDigest, FileDigest } from '../types/scan';
 import { buildInserts, createPlaceholders, queryByValues, type Row } from './statements';
 
 const PAGE_SIZE = 999;
 
-type DigestRow = Row<FileDigest> & Omit<FileEntry, 'kind'>;
+interface DigestRow extends Row<ContentDigest>, Omit<FileEntry, 'kind'> {
+  /** Null for a file that is no archive. */
+  isArchiveComplete: number | null;
+}
+
+type ArchiveEntryRow = Row<ArchiveEntryDigest> & { archivePath: string };
 
 export interface DigestedFile {
   file: FileEntry;
@@ -14,8 +19,13 @@ export interface DigestedFile {
 
 export type DigestCache = ReturnType<typeof createDigestCache>;
 
-function convertRowToDigest(row: DigestRow): FileDigest {
-  return { sha256: row.sha256, isPaddedEicar: row.isPaddedEicar === 1 };
+function buildArchiveStatements({ file, digest: { archive } }: DigestedFile): SqlStatement[] {
+  if (archive === null) return [];
+  const rows = archive.entries.map(entry => ({ archivePath: file.path, ...entry }));
+  return [
+    { sql: 'DELETE FROM archiveEntries WHERE archivePath = ?', parameters: [file.path] },
+    ...buildInserts('archiveEntries', rows),
+  ];
 }
 
 export function createDigestCache(cacheDatabase: Database) {
@@ -33,7 +43,18 @@ export function createDigestCache(cacheDatabase: Database) {
     }
   }
 
+  async function addArchiveEntries(digests: Map<string, FileDigest>) {
+    const archivePaths = [...digests.keys()].filter(path => digests.get(path)?.archive);
+    const sql = 'SELECT * FROM archiveEntries WHERE archivePath IN';
+    for (const row of await queryByValues<ArchiveEntryRow>(cacheDatabase, sql, archivePaths)) {
+      const entry = { path: row.path, sha256: row.sha256, isPaddedEicar: row.isPaddedEicar === 1 };
+      digests.get(row.archivePath)?.archive?.entries.push(entry);
+    }
+  }
+
   return {
+    visitCachedFiles,
+
     /** Returns, by path, the digests of the files whose size and modification time are unchanged. */
     async findDigests(files: FileEntry[]): Promise<Map<string, FileDigest>> {
       const paths = files.map(file => file.path);
@@ -46,29 +67,44 @@ export function createDigestCache(cacheDatabase: Database) {
       const digests = new Map<string, FileDigest>();
       for (const file of files) {
         const row = rowsByPath.get(file.path);
-        if (row?.sizeBytes === file.sizeBytes && row.modifiedAtMs === file.modifiedAtMs) {
-          digests.set(file.path, convertRowToDigest(row));
-        }
+        if (row?.sizeBytes !== file.sizeBytes || row.modifiedAtMs !== file.modifiedAtMs) continue;
+        digests.set(file.path, {
+          sha256: row.sha256,
+          isPaddedEicar: row.isPaddedEicar === 1,
+          archive:
+            row.isArchiveComplete === null
+              ? null
+              : { entries: [], isComplete: row.isArchiveComplete === 1 },
+        });
       }
+      await addArchiveEntries(digests);
       return digests;
     },
 
     saveDigests(digestedFiles: DigestedFile[]): Promise<void> {
-      const rows = digestedFiles.map(({ file: { path, sizeBytes, modifiedAtMs }, digest }) => ({
-        path,
-        sizeBytes,
-        modifiedAtMs,
-        ...digest,
+      const rows = digestedFiles.map(({ file, digest }) => ({
+        path: file.path,
+        sizeBytes: file.sizeBytes,
+        modifiedAtMs: file.modifiedAtMs,
+        sha256: digest.sha256,
+        isPaddedEicar: digest.isPaddedEicar,
+        isArchiveComplete: digest.archive?.isComplete ?? null,
       }));
-      return cacheDatabase.execute(buildInserts('fileDigests', rows, 'REPLACE'));
+      return cacheDatabase.execute([
+        ...buildInserts('fileDigests', rows, 'REPLACE'),
+        ...digestedFiles.flatMap(buildArchiveStatements),
+      ]);
     },
 
     pruneDigests: (retainedPaths: ReadonlySet<string>) =>
       visitCachedFiles(async files => {
-        const stalePaths = files.map(file => file.path).filter(path => !retainedPaths.has(path));
-        if (stalePaths.length === 0) return;
-        const sql = `DELETE FROM fileDigests WHERE path IN (${createPlaceholders(stalePaths.length)})`;
-        await cacheDatabase.execute([{ sql, parameters: stalePaths }]);
+        const parameters = files.map(file => file.path).filter(path => !retainedPaths.has(path));
+        if (parameters.length === 0) return;
+        const placeholders = createPlaceholders(parameters.length);
+        await cacheDatabase.execute([
+          { sql: `DELETE FROM fileDigests WHERE path IN (${placeholders})`, parameters },
+          { sql: `DELETE FROM archiveEntries WHERE archivePath IN (${placeholders})`, parameters },
+        ]);
       }),
   };
 }

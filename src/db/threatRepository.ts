@@ -10,23 +10,25 @@ const MOST_SEVERE_FIRST = `ORDER BY CASE severity WHEN 'high' THEN 0 WHEN 'mediu
 export type ThreatRepository = ReturnType<typeof createThreatRepository>;
 
 function buildRecordStatements(threat: Threat): SqlStatement[] {
-  const { detectionName, severity, category, matchedBy, sha256, target } = threat;
+  const { id, detectionName, severity, category, matchedBy, sha256, archiveEntry } = threat;
   return [
-    // The unique index openThreatByTarget turns this insert into a no-op on a rescan.
+    // The unique index openThreatByTarget keeps two simultaneous scans from both inserting it.
     ...buildInserts('threats', [threat], 'IGNORE'),
     {
-      sql: `UPDATE threats SET detectionName = ?, severity = ?, category = ?, matchedBy = ?, sha256 = ?
-        WHERE target = ? AND ${IS_OPEN}`,
-      parameters: [detectionName, severity, category, matchedBy, sha256, target],
+      sql: `UPDATE OR IGNORE threats
+        SET detectionName = ?, severity = ?, category = ?, matchedBy = ?, sha256 = ?, archiveEntry = ?
+        WHERE id = ? AND ${IS_OPEN}`,
+      parameters: [detectionName, severity, category, matchedBy, sha256, archiveEntry, id],
     },
     {
-      // The user can ignore a threat while the scan that finds it again is running.
-      sql: 'DELETE FROM threats WHERE id = ? AND sha256 IN (SELECT sha256 FROM allowItems)',
-      parameters: [threat.id],
+      // The user can ignore this hash while the scan is running.
+      sql: `DELETE FROM threats WHERE id = ? AND ${IS_OPEN} AND sha256 IN (SELECT sha256 FROM allowItems)`,
+      parameters: [id],
     },
     {
-      sql: `INSERT OR IGNORE INTO scanRunThreats SELECT ?, id FROM threats WHERE target = ? AND ${IS_OPEN}`,
-      parameters: [threat.scanRunId, target],
+      sql: `INSERT OR IGNORE INTO scanRunThreats
+        SELECT ?, id FROM threats WHERE target = ? AND sha256 = ? AND ${IS_OPEN}`,
+      parameters: [threat.scanRunId, threat.target, sha256],
     },
   ];
 }
@@ -51,7 +53,7 @@ export function createThreatRepository(database: Database, changes: Changes) {
       return threat ?? null;
     },
 
-    /** Inserts each threat, or updates the open threat of its target. Returns the stored threats. */
+    /** Inserts each threat, or updates the open threat with its id. Returns those that are open. */
     async recordThreats(threats: Threat[]): Promise<Threat[]> {
       await database.execute(threats.flatMap(buildRecordStatements));
       changes.emit('threats');

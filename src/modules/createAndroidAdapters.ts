@@ -16,6 +16,7 @@ import { createInsightsAdapters } from './insights/createInsightsAdapters';
 import { createPrivacyAdapters } from './privacy/createPrivacyAdapters';
 import { createRealtimeAdapters } from './realtime/createRealtimeAdapters';
 import { createSettingsAdapters } from './settings/createSettingsAdapters';
+import NativeArchives from './specs/NativeArchives';
 import NativeBackground from './specs/NativeBackground';
 import NativeDocuments from './specs/NativeDocuments';
 import NativeSystem from './specs/NativeSystem';
@@ -34,6 +35,7 @@ function interceptPress(handlePress: () => void) {
 export function createAndroidAdapters(): DeviceDependencies {
   return {
     appInventory: createAppInventory(),
+    archiveReader: NativeArchives,
     backButton: { interceptPress },
     backgroundGateway: NativeBackground,
     clock: {

@@ -1,5 +1,6 @@
 import type { AppLockDeviceDependencies } from './appLock';
 import type { AppInventory } from './apps';
+import type { ArchiveReader } from './archives';
 import type { BackgroundGateway } from './background';
 import type { CleanerDeviceDependencies } from './cleaner';
 import type { Clock } from './clock';
@@ -36,6 +37,7 @@ export interface DeviceDependencies
     WebShieldDeviceDependencies,
     WifiDeviceDependencies {
   appInventory: AppInventory;
+  archiveReader: ArchiveReader;
   backButton: BackButton;
   backgroundGateway: BackgroundGateway;
   clock: Clock;

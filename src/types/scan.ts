@@ -9,6 +9,8 @@ export interface ScanTotals {
   /** Items that were unreadable or had vanished. */
   itemsSkipped: number;
   directoriesSkipped: number;
+  /** Archives whose content was encrypted, damaged or past a limit. */
+  archivesNotChecked: number;
   threatsFound: number;
   /** True if there was no network, or if a lookup failed. */
   offline: boolean;
@@ -51,9 +53,22 @@ export type ScanActivity =
   | { state: 'running'; progress: ScanProgress }
   | { state: 'finished'; scanRunId: string };
 
-/** What reading a file revealed. It is cached by path, size and modification time. */
-export interface FileDigest {
+export interface ContentDigest {
   sha256: string;
   /** True for the EICAR test string followed by whitespace, which has no fixed hash. */
   isPaddedEicar: boolean;
+}
+
+export interface ArchiveEntryDigest extends ContentDigest {
+  path: string;
+}
+
+export interface ArchiveDigest {
+  entries: ArchiveEntryDigest[];
+  isComplete: boolean;
+}
+
+/** What reading a file revealed. It is cached by path, size and modification time. */
+export interface FileDigest extends ContentDigest {
+  archive: ArchiveDigest | null;
 }

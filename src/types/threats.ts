@@ -21,8 +21,10 @@ export interface Classification {
 export interface Detection extends Classification {
   /** What matched: an indicator in the definitions, the file's content, or the reputation service. */
   matchedBy: 'sha256' | 'package' | 'signer' | 'host' | 'content' | 'reputation';
-  /** The hash that an allow-list entry for this threat would hold. */
+  /** The hash of the file or APK. An allow-list entry for this threat holds it. */
   sha256: string;
+  /** The path of the matching entry, if the file is an archive. */
+  archiveEntry: string | null;
 }
 
 export interface Threat extends Detection {

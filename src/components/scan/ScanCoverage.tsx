@@ -1,5 +1,6 @@
 import { useLocale } from '../../hooks/useLocale';
 import { usePermission } from '../../hooks/usePermission';
+import { ARCHIVE_LIMITS } from '../../services/scan/computeFileDigest';
 import type { ScanRun } from '../../types/scan';
 import { Button } from '../common/Button';
 import { Row, type RowProps } from '../common/Row';
@@ -7,9 +8,10 @@ import { RowGroup } from '../common/RowGroup';
 
 /** Lists what a run did not check, or checked only in part. */
 export function ScanCoverage({ scanRun }: { scanRun: ScanRun }) {
-  const { t } = useLocale();
+  const { t, formatBytes } = useLocale();
   const storage = usePermission('storage');
-  const { status, itemsCheckedLocally, itemsSkipped, directoriesSkipped } = scanRun;
+  const { status, itemsCheckedLocally, itemsSkipped, directoriesSkipped, archivesNotChecked } =
+    scanRun;
   const rows: RowProps[] = [];
 
   // With no threats to list, ScanVerdict states this.
@@ -47,6 +49,17 @@ export function ScanCoverage({ scanRun }: { scanRun: ScanRun }) {
         itemsCheckedLocally > 0
           ? t('scan.coverage.checkedLocally', { count: itemsCheckedLocally })
           : t('scan.coverage.savedVerdicts'),
+    });
+  }
+  if (archivesNotChecked > 0) {
+    rows.push({
+      icon: 'folder-zip',
+      tone: 'warning',
+      title: t('scan.coverage.archivesNotChecked', { count: archivesNotChecked }),
+      subtitle: t('scan.coverage.archivesNotCheckedReason', {
+        ...ARCHIVE_LIMITS,
+        maxSize: formatBytes(ARCHIVE_LIMITS.maxExpandedBytes),
+      }),
     });
   }
   if (itemsSkipped > 0) {

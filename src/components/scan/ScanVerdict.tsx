@@ -6,9 +6,9 @@ import type { ScanRun } from '../../types/scan';
 import { EmptyState, type EmptyStateProps } from '../common/EmptyState';
 
 /** Returns why a run gives no verdict, or null if it completed and checked something. */
-export function getIncompleteReason({ status, itemsChecked }: ScanRun) {
+export function getIncompleteReason({ status, itemsChecked, archivesNotChecked }: ScanRun) {
   if (status !== 'done') return status;
-  return itemsChecked === 0 ? 'nothingChecked' : null;
+  return itemsChecked === archivesNotChecked ? 'nothingChecked' : null;
 }
 
 /** The result of a run that found no threat. */

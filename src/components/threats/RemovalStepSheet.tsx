@@ -24,6 +24,7 @@ export function RemovalStepSheet({ step, threat, actions }: RemovalStepSheetProp
   const removeThreat = () => actions.removeThreat(threat);
   const confirmHandlers: Record<RemovalStep, () => void> = {
     confirmDelete: removeThreat,
+    confirmDeleteArchive: removeThreat,
     confirmStalkerware: removeThreat,
     notDeleted: removeThreat,
     stillInstalled: removeThreat,

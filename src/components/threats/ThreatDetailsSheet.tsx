@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useLocale } from '../../hooks/useLocale';
@@ -22,6 +23,7 @@ export function ThreatDetailsSheet({
   actions: ThreatActions;
 }) {
   const { t, formatDate, formatDateTime } = useLocale();
+  const navigation = useNavigation();
   const app = useAppStore(installedAppsStore).data?.find(
     ({ packageName }) => packageName === threat.target,
   );
@@ -48,6 +50,7 @@ export function ThreatDetailsSheet({
             ),
             value: describeLocation(threat, t),
           },
+          { label: t('threats.details.archiveEntry'), value: threat.archiveEntry },
           { label: t('threats.details.found'), value: formatDateTime(threat.detectedAt) },
           { label: 'SHA-256', value: threat.sha256 },
         ]}
@@ -58,11 +61,20 @@ export function ThreatDetailsSheet({
           variant="destructive"
           onPress={() => actions.beginRemoval(threat)}
         />
-        <Button
-          label={t('threats.ignore')}
-          variant="text"
-          onPress={() => actions.ignoreThreat(threat)}
-        />
+        <View style={{ flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around' }}>
+          <Button
+            label={t('threats.ignore')}
+            variant="text"
+            isCompact
+            onPress={() => actions.ignoreThreat(threat)}
+          />
+          <Button
+            label={t('threats.learnMore')}
+            variant="text"
+            isCompact
+            onPress={() => navigation.navigate('ThreatGuide', { category: threat.category })}
+          />
+        </View>
       </View>
     </Sheet>
   );

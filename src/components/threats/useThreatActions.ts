@@ -14,6 +14,7 @@ import { isInstalledStalkerware } from './threatPresentation';
 /** A question before a removal, or the extra step after one that did not succeed. */
 export type RemovalStep =
   | 'confirmDelete'
+  | 'confirmDeleteArchive'
   | 'confirmStalkerware'
   | 'foreignDocument'
   | Exclude<UninstallOutcome | DeleteOutcome, 'removed'>;
@@ -59,6 +60,7 @@ export function useThreatActions(initialThreatId?: string) {
     beginRemoval(threat: Threat) {
       const threatId = threat.id;
       if (isForeignDocument(threat)) setSheet({ name: 'foreignDocument', threatId });
+      else if (threat.archiveEntry) setSheet({ name: 'confirmDeleteArchive', threatId });
       else if (threat.targetKind === 'file') setSheet({ name: 'confirmDelete', threatId });
       else if (isInstalledStalkerware(threat)) setSheet({ name: 'confirmStalkerware', threatId });
       else removeThreat(threat);

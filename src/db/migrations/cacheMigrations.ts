@@ -7,8 +7,16 @@ export const CACHE_MIGRATIONS: Migration[] = [
       sizeBytes INTEGER NOT NULL,
       modifiedAtMs INTEGER NOT NULL,
       sha256 TEXT NOT NULL,
-      isPaddedEicar INTEGER NOT NULL
+      isPaddedEicar INTEGER NOT NULL,
+      isArchiveComplete INTEGER
     ) WITHOUT ROWID`,
+    `CREATE TABLE archiveEntries (
+      archivePath TEXT NOT NULL,
+      path TEXT NOT NULL,
+      sha256 TEXT NOT NULL,
+      isPaddedEicar INTEGER NOT NULL
+    )`,
+    'CREATE INDEX archiveEntriesByArchive ON archiveEntries (archivePath)',
     `CREATE TABLE verdicts (
       sha256 TEXT PRIMARY KEY,
       verdict TEXT NOT NULL,

@@ -1,16 +1,15 @@
 import type { DigestCache, DigestedFile } from '../../db/digestCache';
 import type { FileDigest } from '../../types/scan';
 import { throwIfAborted } from '../../utils/cancellation';
-import { splitIntoChunks } from '../../utils/collections';
 import { runConcurrently } from '../../utils/concurrency';
 import { createBatchBuffer } from '../../utils/createBatchBuffer';
 import type { ServiceContext } from '../serviceContext';
 import { computeFileDigest, type DigestDependencies } from './computeFileDigest';
-import { getItemFiles, type HashedItem, type ScanItem } from './scanItems';
+import { loadCachedItems, splitIntoCacheBatches } from './loadCachedItems';
+import { createHashedItem, getItemFiles, type HashedItem, type ScanItem } from './scanItems';
 
 // The native pool has 12 threads, which leaves 4 for real-time checks during a scan.
 const HASH_CONCURRENCY = 8;
-const CACHE_QUERY_SIZE = 900;
 const BATCH_DELAY_MS = 250;
 
 export interface ItemHasherDependencies
@@ -23,17 +22,6 @@ interface ItemHasherOptions {
   onItemStarted(item: ScanItem): void;
   onItemFinished(item: ScanItem, isReadable: boolean): void;
   onBatchHashed(hashedItems: HashedItem[]): Promise<void>;
-}
-
-/** Returns null unless the item has files and every one of them has a digest. */
-function createHashedItem(
-  item: ScanItem,
-  fileDigests: (FileDigest | undefined)[],
-): HashedItem | null {
-  const [first, ...others] = fileDigests;
-  return first && others.every(digest => digest !== undefined)
-    ? { item, digests: [first, ...others] }
-    : null;
 }
 
 /** Finds the digests of items in the cache, and reads only the items that have changed. */
@@ -50,20 +38,11 @@ export function createItemHasher(dependencies: ItemHasherDependencies, options: 
 
   /** Reports the cached items and returns the others. */
   async function reportCachedItems(items: ScanItem[]): Promise<ScanItem[]> {
-    const digestsByPath = await digestCache.findDigests(items.flatMap(getItemFiles));
+    const { hashedItems, uncachedItems } = await loadCachedItems(digestCache, items);
     throwIfAborted(signal);
-    const hashedItems: HashedItem[] = [];
-    const uncachedItems: ScanItem[] = [];
-    for (const item of items) {
-      const digests = getItemFiles(item).map(file => digestsByPath.get(file.path));
-      const hashedItem = createHashedItem(item, digests);
-      if (hashedItem) {
-        options.onItemStarted(item);
-        options.onItemFinished(item, true);
-        hashedItems.push(hashedItem);
-      } else {
-        uncachedItems.push(item);
-      }
+    for (const { item } of hashedItems) {
+      options.onItemStarted(item);
+      options.onItemFinished(item, true);
     }
     await options.onBatchHashed(hashedItems);
     return uncachedItems;
@@ -73,7 +52,8 @@ export function createItemHasher(dependencies: ItemHasherDependencies, options: 
     options.onItemStarted(item);
     const digests: (FileDigest | undefined)[] = [];
     for (const file of getItemFiles(item)) {
-      const digest = await computeFileDigest(dependencies, file).catch(() => undefined);
+      const fileName = item.kind === 'document' ? item.name : file.path;
+      const digest = await computeFileDigest(dependencies, file, fileName).catch(() => undefined);
       // Saved even after an abort, so a file that outlasts one job's time budget is not read again.
       if (digest && item.kind !== 'document') cacheBuffer.addItem({ file, digest });
       throwIfAborted(signal);
@@ -93,8 +73,8 @@ export function createItemHasher(dependencies: ItemHasherDependencies, options: 
 
     async hashItems(items: ScanItem[]) {
       const uncachedItems: ScanItem[] = [];
-      for (const chunk of splitIntoChunks(items, CACHE_QUERY_SIZE)) {
-        uncachedItems.push(...(await reportCachedItems(chunk)));
+      for (const batch of splitIntoCacheBatches(items)) {
+        uncachedItems.push(...(await reportCachedItems(batch)));
       }
       await runConcurrently(uncachedItems, HASH_CONCURRENCY, readItem);
       await flushResults();

@@ -1,11 +1,12 @@
 import type { CachedVerdict, VerdictCache } from '../../db/verdictCache';
-import type { HashReputation } from '../../types/reputation';
+import type { HashReputation, Verdict } from '../../types/reputation';
 import type { Detection } from '../../types/threats';
 import { createBatchBuffer } from '../../utils/createBatchBuffer';
+import { getExtension } from '../../utils/paths';
 import { SECOND_MS } from '../../utils/units';
 import type { ServiceContext } from '../serviceContext';
 import { createLookupQueue } from './createLookupQueue';
-import type { HashedItem } from './scanItems';
+import { listContents, type HashedItem, type ItemContent } from './scanItems';
 import { classifyReputation, isVerdictFresh } from './verdictPolicy';
 
 const LOOKUP_GRACE_PERIOD_MS = 60 * SECOND_MS;
@@ -22,20 +23,29 @@ export interface ReputationCheckerDependencies extends Pick<
   verdictCache: VerdictCache;
 }
 
-function combineReputations(reputations: (HashReputation | null)[]): ItemOutcome {
-  const replies = reputations.filter(reputation => reputation !== null);
-  const worstReply =
-    replies.find(reply => reply.verdict === 'malicious') ??
-    replies.find(reply => reply.verdict === 'pua');
-  const classification = worstReply && classifyReputation(worstReply);
-  if (classification) {
+interface ContentVerdict {
+  content: ItemContent;
+  reputation: HashReputation | null;
+}
+
+/** Inside an archive only APKs are looked up, so a ZIP of 5,000 photos is one request. */
+function needsLookup({ location }: ItemContent): boolean {
+  return location.archiveEntry === null || getExtension(location.archiveEntry) === 'apk';
+}
+
+function combineVerdicts(verdicts: ContentVerdict[]): ItemOutcome {
+  const findVerdict = (verdict: Verdict) =>
+    verdicts.find(({ reputation }) => reputation?.verdict === verdict);
+  const worst = findVerdict('malicious') ?? findVerdict('pua');
+  if (worst?.reputation) {
+    const classification = classifyReputation(worst.reputation);
     return {
       result: 'threat',
-      detection: { ...classification, matchedBy: 'reputation', sha256: worstReply.sha256 },
+      detection: { ...classification, ...worst.content.location, matchedBy: 'reputation' },
     };
   }
-  if (replies.length < reputations.length) return { result: 'unverified' };
-  return { result: replies.every(reply => reply.verdict === 'clean') ? 'clean' : 'unknown' };
+  if (verdicts.some(({ reputation }) => reputation === null)) return { result: 'unverified' };
+  return { result: findVerdict('unknown') ? 'unknown' : 'clean' };
 }
 
 /** Gets each item's outcome from cached verdicts or the reputation service, and passes it to `onOutcome`. */
@@ -68,23 +78,23 @@ export async function createReputationChecker(
     cachedVerdicts: Map<string, CachedVerdict>,
     nowMs: number,
   ) {
-    const collectReputation = createReputationCollector(hashedItem);
-    for (const { sha256 } of hashedItem.digests) {
-      const verdict = cachedVerdicts.get(sha256);
-      if (verdict && isVerdictFresh(verdict, hashedItem.item, { nowMs, downloadsPath }))
-        collectReputation(verdict);
-      else lookupQueue.enqueueHash(sha256, collectReputation);
+    const contents = listContents(hashedItem).filter(needsLookup);
+    const verdicts: ContentVerdict[] = [];
+    for (const content of contents) {
+      const collectVerdict = (reputation: HashReputation | null) => {
+        verdicts.push({ content, reputation });
+        if (verdicts.length === contents.length) onOutcome(hashedItem, combineVerdicts(verdicts));
+      };
+      const cachedVerdict = cachedVerdicts.get(content.sha256);
+      if (
+        cachedVerdict &&
+        isVerdictFresh(cachedVerdict, hashedItem.item, { nowMs, downloadsPath })
+      ) {
+        collectVerdict(cachedVerdict);
+      } else {
+        lookupQueue.enqueueHash(content.sha256, collectVerdict);
+      }
     }
-  }
-
-  /** Returns a callback that reports the item's outcome once it has been called for each hash. */
-  function createReputationCollector(hashedItem: HashedItem) {
-    const reputations: (HashReputation | null)[] = [];
-    return (reputation: HashReputation | null) => {
-      reputations.push(reputation);
-      if (reputations.length === hashedItem.digests.length)
-        onOutcome(hashedItem, combineReputations(reputations));
-    };
   }
 
   return {
@@ -93,7 +103,10 @@ export async function createReputationChecker(
 
     /** Resolves without waiting for the network. */
     async submitItems(hashedItems: HashedItem[]) {
-      const hashes = hashedItems.flatMap(({ digests }) => digests.map(digest => digest.sha256));
+      const hashes = hashedItems
+        .flatMap(listContents)
+        .filter(needsLookup)
+        .map(content => content.sha256);
       const cachedVerdicts = await verdictCache.findVerdicts(hashes);
       const nowMs = clock.getNow().getTime();
       for (const hashedItem of hashedItems) checkItem(hashedItem, cachedVerdicts, nowMs);

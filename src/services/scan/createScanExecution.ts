@@ -33,6 +33,7 @@ export function createScanRun(
     itemsCheckedLocally: 0,
     itemsSkipped: 0,
     directoriesSkipped: 0,
+    archivesNotChecked: 0,
     threatsFound: 0,
     offline: false,
     appsOnly: false,

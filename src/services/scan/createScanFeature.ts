@@ -13,6 +13,7 @@ interface ScanFeatureContext extends Pick<
   ServiceContext,
   | 'appInventory'
   | 'apps'
+  | 'archiveReader'
   | 'cacheDatabase'
   | 'changes'
   | 'clock'

@@ -7,6 +7,7 @@ import {
   type ScanRequest,
   type ScanRunnerDependencies,
 } from './createScanRunner';
+import { findCachedMatches } from './findCachedMatches';
 import type { ScanItem } from './scanItems';
 import { createDeviceStages, createDocumentStage } from './scanStages';
 
@@ -17,7 +18,9 @@ interface ScanServiceDependencies
 
 type DeviceScanType = Exclude<ScanType, 'file'>;
 
-type DeviceScanOptions = Pick<ScanRequest, 'timeBudgetMs'> & Pick<ScanPlan, 'onNewThreats'>;
+type ThreatListener = Pick<ScanPlan, 'onNewThreats'>;
+
+type DeviceScanOptions = Pick<ScanRequest, 'timeBudgetMs'> & ThreatListener;
 
 export interface ScanResult {
   scanRun: ScanRun;
@@ -47,7 +50,24 @@ export function createScanService(dependencies: ScanServiceDependencies) {
     };
   }
 
+  /** Checks `items` at once, beside any running scan. The run is stored only if it finds a threat. */
+  async function checkItems(
+    items: ScanItem[],
+    { onNewThreats }: ThreatListener = {},
+  ): Promise<ScanResult> {
+    const execution = createScanExecution(dependencies, {
+      scanRun: createScanRun(dependencies, 'file'),
+      stages: [{ name: 'chosenFiles', listItems: async () => items }],
+      signal: new AbortController().signal,
+      onNewThreats,
+    });
+    const scanRun = await execution.executeScan();
+    if (scanRun.threatsFound > 0) await scanRunRepository.saveScanRun(scanRun);
+    return loadResult(scanRun);
+  }
+
   return {
+    checkItems,
     getActivity: runner.getActivity,
     cancelScan: runner.cancelScan,
     listScanRuns: scanRunRepository.listScanRuns,
@@ -101,20 +121,9 @@ export function createScanService(dependencies: ScanServiceDependencies) {
         .then(loadResult);
     },
 
-    /** Checks `items` at once, beside any running scan. The run is stored only if it finds a threat. */
-    async checkItems(
-      items: ScanItem[],
-      { onNewThreats }: Pick<ScanPlan, 'onNewThreats'> = {},
-    ): Promise<ScanResult> {
-      const execution = createScanExecution(dependencies, {
-        scanRun: createScanRun(dependencies, 'file'),
-        stages: [{ name: 'chosenFiles', listItems: async () => items }],
-        signal: new AbortController().signal,
-        onNewThreats,
-      });
-      const scanRun = await execution.executeScan();
-      if (scanRun.threatsFound > 0) await scanRunRepository.saveScanRun(scanRun);
-      return loadResult(scanRun);
+    /** Applies new definitions to what earlier scans hashed, without reading any file. */
+    async recheckCachedHashes(options: ThreatListener = {}): Promise<ScanResult> {
+      return checkItems(await findCachedMatches(dependencies), options);
     },
   };
 }

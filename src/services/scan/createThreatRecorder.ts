@@ -26,24 +26,28 @@ export async function createThreatRecorder(
     (await threatRepository.listOpenThreats()).map(threat => [threat.target, threat]),
   );
   const foundThreatIds = new Set<string>();
+  const unreportedIds = new Set<string>();
   const clearedThreatIds: string[] = [];
 
   const threatBuffer = createBatchBuffer(WRITE_DELAY_MS, async (threats: Threat[]) => {
     const storedThreats = await threatRepository.recordThreats(threats);
     for (const threat of storedThreats) foundThreatIds.add(threat.id);
-    const proposedIds = new Set(threats.map(threat => threat.id));
-    const newThreats = storedThreats.filter(threat => proposedIds.has(threat.id));
+    const newThreats = storedThreats.filter(threat => unreportedIds.delete(threat.id));
     if (newThreats.length > 0) await onNewThreats?.(newThreats);
   });
 
   function recordDetection(item: ScanItem, detection: Detection) {
+    const openThreat = findOpenThreat(item);
+    const id = openThreat?.id ?? crypto.randomUUID();
+    if (!openThreat) unreportedIds.add(id);
+    const detectedAt = clock.getNow().toISOString();
     threatBuffer.addItem({
       ...detection,
       ...describeTarget(item),
-      id: crypto.randomUUID(),
+      id,
       scanRunId,
       status: 'open',
-      detectedAt: clock.getNow().toISOString(),
+      detectedAt,
     });
   }
 

@@ -1,7 +1,7 @@
 import type { InstalledApp } from '../../types/apps';
 import type { FileEntry } from '../../types/fileSystem';
-import type { FileDigest } from '../../types/scan';
-import type { Threat } from '../../types/threats';
+import type { ContentDigest, FileDigest } from '../../types/scan';
+import type { Detection, Threat } from '../../types/threats';
 import { getExtension, getFileName } from '../../utils/paths';
 
 const EXECUTABLE_EXTENSIONS = new Set(
@@ -18,6 +18,33 @@ export interface HashedItem {
   item: ScanItem;
   /** One digest for each of the item's files, in the same order. */
   digests: [FileDigest, ...FileDigest[]];
+}
+
+/** A file of an item, or an entry of such a file. */
+export interface ItemContent extends ContentDigest {
+  /** What a detection in this content records. */
+  location: Pick<Detection, 'sha256' | 'archiveEntry'>;
+}
+
+/** Returns null unless the item has files and every one of them has a digest. */
+export function createHashedItem(
+  item: ScanItem,
+  fileDigests: (FileDigest | undefined)[],
+): HashedItem | null {
+  const [first, ...others] = fileDigests;
+  return first && others.every(digest => digest !== undefined)
+    ? { item, digests: [first, ...others] }
+    : null;
+}
+
+export function listContents({ digests }: HashedItem): ItemContent[] {
+  const contents: ItemContent[] = [];
+  for (const { sha256, isPaddedEicar, archive } of digests) {
+    contents.push({ sha256, isPaddedEicar, location: { sha256, archiveEntry: null } });
+    for (const entry of archive?.entries ?? [])
+      contents.push({ ...entry, location: { sha256, archiveEntry: entry.path } });
+  }
+  return contents;
 }
 
 export function getItemFiles(item: ScanItem): FileEntry[] {

@@ -34,7 +34,13 @@ export async function startScanSession(
 ) {
   const allowItems = await dependencies.allowListRepository.listAllowItems();
   const allowedHashes = new Set(allowItems.map(allowItem => allowItem.sha256));
-  const counts = { itemsChecked: 0, appsChecked: 0, itemsCheckedLocally: 0, itemsSkipped: 0 };
+  const counts = {
+    itemsChecked: 0,
+    appsChecked: 0,
+    itemsCheckedLocally: 0,
+    itemsSkipped: 0,
+    archivesNotChecked: 0,
+  };
   let currentItem: ScanItem | null = null;
 
   const recorder = await createThreatRecorder(dependencies, options);
@@ -69,6 +75,7 @@ export async function startScanSession(
     const detections = await findLocalDetections(dependencies.definitions, candidates);
     const unmatchedItems: HashedItem[] = [];
     candidates.forEach((candidate, index) => {
+      if (candidate.digests[0].archive?.isComplete === false) counts.archivesNotChecked += 1;
       const detection = detections[index];
       if (detection) handleOutcome(candidate, { result: 'threat', detection });
       else unmatchedItems.push(candidate);

@@ -35,13 +35,8 @@ export function isVerdictFresh(
   return ageMs >= 0 && ageMs < maxAgeMs;
 }
 
-/** Returns null for the verdicts `clean` and `unknown`. */
-export function classifyReputation({
-  verdict,
-  name,
-  severity,
-}: HashReputation): Classification | null {
-  if (verdict !== 'malicious' && verdict !== 'pua') return null;
+/** Classifies a reply whose verdict is `malicious` or `pua`. */
+export function classifyReputation({ verdict, name, severity }: HashReputation): Classification {
   const classification: Classification =
     verdict === 'malicious'
       ? {

@@ -11,6 +11,7 @@ export const SCAN_SCHEMA = [
     itemsCheckedLocally INTEGER NOT NULL,
     itemsSkipped INTEGER NOT NULL,
     directoriesSkipped INTEGER NOT NULL,
+    archivesNotChecked INTEGER NOT NULL,
     threatsFound INTEGER NOT NULL,
     offline INTEGER NOT NULL,
     appsOnly INTEGER NOT NULL,
@@ -29,9 +30,10 @@ export const SCAN_SCHEMA = [
     matchedBy TEXT NOT NULL,
     status TEXT NOT NULL,
     sha256 TEXT NOT NULL,
+    archiveEntry TEXT,
     detectedAt TEXT NOT NULL
   )`,
-  `CREATE UNIQUE INDEX openThreatByTarget ON threats (target)
+  `CREATE UNIQUE INDEX openThreatByTarget ON threats (target, sha256)
     WHERE status = 'open' AND targetKind != 'url'`,
   'CREATE INDEX threatsByKind ON threats (targetKind, detectedAt)',
   `CREATE TABLE scanRunThreats (
