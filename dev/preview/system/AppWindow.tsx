@@ -1,0 +1,25 @@
+import { LAUNCHER_PACKAGE_NAME } from '../../fakes/createFakeDisplay';
+import { usePreview } from '../usePreview';
+import { Launcher } from './Launcher';
+
+function StandInApp({ packageName }: { packageName: string }) {
+  const { appInventory, overlayGateway } = usePreview().phone;
+  return (
+    <div className="stand-in-app">
+      <img src={appInventory.getIconUris().get(packageName)} alt="" />
+      <h2>{appInventory.getInstalledApps().get(packageName)?.label ?? packageName}</h2>
+      <p>This window stands in for the app.</p>
+      <button onClick={overlayGateway.openLauncher}>Close</button>
+    </div>
+  );
+}
+
+/** The window of any app but Quillon. */
+export function AppWindow({ packageName }: { packageName: string }) {
+  switch (packageName) {
+    case LAUNCHER_PACKAGE_NAME:
+      return <Launcher />;
+    default:
+      return <StandInApp packageName={packageName} />;
+  }
+}

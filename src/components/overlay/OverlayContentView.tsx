@@ -1,0 +1,5 @@
+import { GradientBackground } from '../common/GradientBackground';
+
+export function OverlayContentView() {
+  return <GradientBackground />;
+}
