@@ -4,10 +4,10 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { createHttpClient } from '../../src/api/createHttpClient';
 import { createReputationClients } from '../../src/api/createReputationClients';
-import { createDefinitionsService } from '../../src/services/definitions/createDefinitionsService';
 import { createNodeDatabaseDriver } from '../node/createNodeDatabaseDriver';
 import { createNodeFileSystem } from '../node/createNodeFileSystem';
 import { createNodeScanner } from '../node/createNodeScanner';
+import { openDefinitionsFile } from '../node/openDefinitionsFile';
 import { resolveArgumentPath, runCommand } from './runCommand';
 
 const USAGE = 'Usage: npm run -s dev:scan -- <directory> [--endpoint <url>]';
@@ -30,7 +30,7 @@ runCommand(async () => {
     const scan = await createNodeScanner({
       fileSystem: createNodeFileSystem(realpathSync(directory), stateDirectory),
       databaseDriver,
-      definitions: createDefinitionsService({ databaseDriver }),
+      definitions: await openDefinitionsFile(undefined),
       reputationService: values.endpoint
         ? createReputationClients(createHttpClient(values.endpoint)).reputationService
         : undefined,

@@ -1,5 +1,6 @@
 import type { FakeCore } from '../createFakeCore';
+import { createFakeDefinitionsStorage } from './createFakeDefinitionsStorage';
 
-export function createDefinitionsFakes(_core: FakeCore) {
-  return {};
+export function createDefinitionsFakes(core: FakeCore) {
+  return { definitionsStorage: createFakeDefinitionsStorage(core) };
 }
