@@ -1,5 +1,6 @@
 import type { FakeCore } from '../createFakeCore';
+import { createFakeSpeedTestClient } from './createFakeSpeedTestClient';
 
-export function createSpeedTestFakes(_core: FakeCore) {
-  return {};
+export function createSpeedTestFakes(core: FakeCore) {
+  return { speedTestClient: createFakeSpeedTestClient(core.connectivity.isOnline) };
 }

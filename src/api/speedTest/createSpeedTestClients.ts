@@ -1,6 +1,1 @@
-import type { AxiosInstance } from 'axios';
-import type { SpeedTestRemoteDependencies } from '../../types/speedTest';
-
-export function createSpeedTestClients(_httpClient: AxiosInstance): SpeedTestRemoteDependencies {
-  return {};
-}
+export { createSpeedTestClients } from '../../modules/speedTest/createSpeedTestClients';

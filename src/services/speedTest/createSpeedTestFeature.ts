@@ -1,7 +1,10 @@
-import type { BackgroundWorker } from '../../types/background';
+import { createSpeedTestRepository } from '../../db/speedTestRepository';
 import type { ServiceContext } from '../serviceContext';
+import { createSpeedTestService, type SpeedTestDependencies } from './createSpeedTestService';
 
-export function createSpeedTestFeature(_context: ServiceContext) {
-  const worker: BackgroundWorker = {};
-  return { services: {}, worker };
+export function createSpeedTestFeature(
+  context: SpeedTestDependencies & Pick<ServiceContext, 'database'>,
+) {
+  const repository = createSpeedTestRepository(context.database, context.changes);
+  return { services: { speedTest: createSpeedTestService(context, repository) }, worker: {} };
 }
