@@ -57,12 +57,13 @@ export function createScanExecution(dependencies: ScanSessionDependencies, plan:
   });
   let session: ScanSession | undefined;
 
-  async function runStages({ checkItems, waitForLookups }: ScanSession) {
+  async function runStages({ checkItems, countSkippedItems, waitForLookups }: ScanSession) {
     for (const { listItems, progress } of stages) {
       progress.state = 'listing';
       const items = await listItems({
         signal,
         onItemsFound: itemCount => (progress.itemCount = itemCount),
+        onUnreadableItems: countSkippedItems,
         onUnreadableDirectory: () => (scanRun.directoriesSkipped += 1),
       });
       progress.itemCount = items.length;

@@ -7,6 +7,7 @@ export interface ListingObserver {
   signal: AbortSignal;
   onItemsFound(itemCount: number): void;
   onUnreadableDirectory(): void;
+  onUnreadableItems(itemCount: number): void;
 }
 
 export interface ScanStage {
@@ -77,26 +78,26 @@ export function createDocumentStage(
   { documentProvider, fileSystem }: Pick<ServiceContext, 'documentProvider' | 'fileSystem'>,
   uris: string[],
 ) {
-  const openings = uris.map(async uri => ({ uri, ...(await documentProvider.openDocument(uri)) }));
-  const settledOpenings = Promise.allSettled(openings);
+  async function openItem(uri: string): Promise<ScanItem | null> {
+    const { name, path, isCopy } = await documentProvider.openDocument(uri);
+    const file = await fileSystem.getEntry(path);
+    return file && (isCopy ? { kind: 'document', file, uri, name } : { kind: 'file', file });
+  }
+
+  const openedItems = Promise.all(uris.map(uri => openItem(uri).catch(() => null)));
 
   const stage: ScanStage = {
     name: 'chosenFiles',
-    listItems: () =>
-      Promise.all(
-        openings.map(async (opening): Promise<ScanItem> => {
-          const { uri, name, path, isCopy } = await opening;
-          const file = await fileSystem.getEntry(path);
-          if (file === null) throw new Error(`opened document does not exist: path=${path}`);
-          return isCopy ? { kind: 'document', file, uri, name } : { kind: 'file', file };
-        }),
-      ),
+    async listItems(observer) {
+      const items = (await openedItems).filter(item => item !== null);
+      observer.onUnreadableItems(uris.length - items.length);
+      return items;
+    },
   };
 
   async function deleteCopies() {
-    for (const opening of await settledOpenings) {
-      if (opening.status === 'fulfilled' && opening.value.isCopy)
-        await fileSystem.deleteFile(opening.value.path);
+    for (const item of await openedItems) {
+      if (item?.kind === 'document') await fileSystem.deleteFile(item.file.path);
     }
   }
 

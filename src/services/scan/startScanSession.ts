@@ -86,6 +86,7 @@ export async function startScanSession(
   return {
     /** Resolves when `items` are checked locally. Their lookups can still be pending. */
     checkItems: hasher.hashItems,
+    countSkippedItems: (itemCount: number) => void (counts.itemsSkipped += itemCount),
     waitForLookups: reputationChecker.waitForLookups,
     getPendingLookupCount: reputationChecker.getPendingCount,
     getCurrentItem: () => currentItem,

@@ -7,7 +7,16 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 // The real sheet needs layout events. The Playwright flows exercise it.
-jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/mock'));
+jest.mock('@gorhom/bottom-sheet', () => {
+  const { Portal, PortalProvider } = jest.requireActual('@gorhom/portal');
+  const libraryMock = jest.requireActual('@gorhom/bottom-sheet/mock');
+  class BottomSheetModal extends libraryMock.BottomSheetModal {
+    render() {
+      return <Portal>{super.render()}</Portal>;
+    }
+  }
+  return { ...libraryMock, BottomSheetModal, BottomSheetModalProvider: PortalProvider };
+});
 
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
