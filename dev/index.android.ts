@@ -5,12 +5,14 @@ import {
   createFakeReputationService,
   createFakeUrlReputationService,
 } from './fakes/createFakeReputationServices';
+import { createFakeSpeedTestClient } from './fakes/speedTest/createFakeSpeedTestClient';
 import { SimulatedServicesBanner } from './SimulatedServicesBanner';
 
 registerApp(
   {
     ...createAndroidAdapters(),
     reputationService: createFakeReputationService(),
+    speedTestClient: createFakeSpeedTestClient(),
     urlReputationService: createFakeUrlReputationService(),
   },
   SimulatedServicesBanner,

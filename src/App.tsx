@@ -1,4 +1,5 @@
 import { AppLockGate } from './components/appLock/AppLockGate';
+import { ToastHost } from './components/common/Toast';
 import { OnboardingGate } from './components/onboarding/OnboardingGate';
 import { AppProviders, type RootProps } from './components/root/AppProviders';
 import { ResumeListener } from './components/root/ResumeListener';
@@ -12,6 +13,7 @@ export function App({ navigationRef, ...rootProps }: RootProps & AppNavigatorPro
         <OnboardingGate>
           <AppNavigator navigationRef={navigationRef} />
         </OnboardingGate>
+        <ToastHost />
       </AppLockGate>
     </AppProviders>
   );

@@ -8,7 +8,7 @@ import { createNodeDatabaseDriver } from '../node/createNodeDatabaseDriver';
 import { createNodeFileSystem } from '../node/createNodeFileSystem';
 import { createNodeScanner } from '../node/createNodeScanner';
 import { openDefinitionsFile } from '../node/openDefinitionsFile';
-import { resolveArgumentPath, runCommand } from './runCommand';
+import { resolveArgumentPath, runCommand } from '../../scripts/runCommand';
 
 const USAGE = 'Usage: npm run -s dev:scan -- <directory> [--endpoint <url>]';
 

@@ -29,6 +29,7 @@ export function createFakeFileSystem(
     undeletablePaths: new Set<string>(),
     isDiskFull: false,
     hashLatencyMs: 0,
+    deleteLatencyMs: 0,
   });
   const standardPaths = [
     DOWNLOADS_PATH,
@@ -79,6 +80,7 @@ export function createFakeFileSystem(
     },
 
     async deleteFile(path: string) {
+      if (state.deleteLatencyMs > 0) await waitForDelay(state.deleteLatencyMs);
       const entry = isHidden(path) ? null : tree.findEntry(path);
       if (entry === null) throw createFileError('ENOENT', path);
       if (entry.kind === 'directory') throw createFileError('EISDIR', path);
@@ -96,6 +98,7 @@ export function createFakeFileSystem(
     isDiskFull: () => state.isDiskFull,
     setDiskFull: (isDiskFull: boolean) => void (state.isDiskFull = isDiskFull),
     setHashLatency: (latencyMs: number) => void (state.hashLatencyMs = latencyMs),
+    setDeleteLatency: (latencyMs: number) => void (state.deleteLatencyMs = latencyMs),
     setVolumePaths: (volumePaths: string[]) => void (state.volumePaths = volumePaths),
     denyReading: (path: string) => void state.unreadablePaths.add(path),
     denyDeletion: (path: string) => void state.undeletablePaths.add(path),

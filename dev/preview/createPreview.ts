@@ -23,6 +23,7 @@ export async function createPreview(query: URLSearchParams) {
   const hasLatency = query.get('latency') !== 'off';
   phone.systemSettings.setLanguageTags([query.get('language') ?? 'en-GB']);
   phone.fileSystem.setHashLatency(hasLatency ? 12 : 0);
+  phone.fileSystem.setDeleteLatency(hasLatency ? 15 : 0);
   phone.reputationService.setLatency(hasLatency ? 30 : 0);
   phone.urlReputationService.setLatency(hasLatency ? 80 : 0);
 

@@ -1,8 +1,8 @@
 import { createHttpClient } from '../api/createHttpClient';
 import { createReputationClients } from '../api/createReputationClients';
-import { createSpeedTestClients } from '../api/speedTest/createSpeedTestClients';
 import type { RemoteDependencies } from '../types/dependencies';
 import { createDefinitionsClients } from './definitions/createDefinitionsClients';
+import { createSpeedTestClients } from './speedTest/createSpeedTestClients';
 import { createVpnClients } from './vpn/createVpnClients';
 import { createWifiClients } from './wifi/createWifiClients';
 

@@ -12,6 +12,7 @@ import { createBackgroundTaskRunner } from './background/createBackgroundTaskRun
 import { createDefinitionsService } from './definitions/createDefinitionsService';
 import { createDiagnosticsService } from './diagnostics/createDiagnosticsService';
 import { createNotificationService } from './notifications/createNotificationService';
+import { createOverlayService } from './overlay/createOverlayService';
 import { createPermissionService } from './permissions/createPermissionService';
 
 /** Opens storage and creates the services that every feature builds on. */
@@ -42,6 +43,7 @@ export async function createCoreContext(dependencies: Dependencies) {
     ...base,
     formatters: createFormatters(base),
     notifications: createNotificationService(base),
+    overlay: createOverlayService(base),
     apps: createAppService(base),
     definitions: createDefinitionsService(base),
   };

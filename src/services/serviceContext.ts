@@ -9,6 +9,7 @@ import type { RunBackgroundTask } from './background/createBackgroundTaskRunner'
 import type { DefinitionsService } from './definitions/createDefinitionsService';
 import type { DiagnosticsService } from './diagnostics/createDiagnosticsService';
 import type { NotificationService } from './notifications/createNotificationService';
+import type { OverlayService } from './overlay/createOverlayService';
 import type { PermissionService } from './permissions/createPermissionService';
 import type { ScanService } from './scan/createScanService';
 import type { ThreatService } from './threats/createThreatService';
@@ -25,6 +26,7 @@ export interface ServiceContext extends Dependencies {
   permissions: PermissionService;
   notifications: NotificationService;
   runBackgroundTask: RunBackgroundTask;
+  overlay: OverlayService;
   apps: AppService;
   definitions: DefinitionsService;
   scan: ScanService;

@@ -8,6 +8,8 @@ const HERO_COLORS = {
   onHero: '#FFFFFF',
   onHeroMuted: '#DBEAFE',
   onHeroButton: '#1E3A8A',
+  onDangerHeroMuted: '#FEE2E2',
+  onDangerHeroButton: '#7F1D1D',
   heroSurface: 'rgba(255, 255, 255, 0.12)',
   heroTrack: 'rgba(255, 255, 255, 0.2)',
   heroHalo: 'rgba(255, 255, 255, 0.06)',
@@ -16,6 +18,8 @@ const HERO_COLORS = {
   ripple: 'rgba(148, 163, 184, 0.3)',
   scrim: 'rgba(2, 6, 23, 0.6)',
 };
+
+export const DANGER_GRADIENT: Gradient = ['#450A0A', '#6B1212', '#991B1B'];
 
 export const RING_COLORS = {
   success: '#34D399',

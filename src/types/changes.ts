@@ -5,6 +5,7 @@ export type ChangeTopic =
   | 'allowItems'
   | 'appLock'
   | 'apps'
+  | 'blockedSites'
   | 'cleaner'
   | 'cleanRuns'
   | 'definitions'
@@ -29,6 +30,7 @@ export type ChangeTopic =
   | 'vaultItems'
   | 'vpn'
   | 'vpnSessions'
+  | 'webShield'
   | 'wifi'
   | 'wifiScans';
 

@@ -1,4 +1,5 @@
 import type { AppLockEvent } from './appLock';
+import type { InsightsEvent } from './insights';
 import type { RealtimeEvent } from './realtime';
 import type { VpnEvent } from './vpn';
 import type { WebShieldEvent } from './webShield';
@@ -10,6 +11,7 @@ export type DeviceEvent =
   | { type: 'screenOff' }
   | { type: 'protectionServiceStarted' }
   | AppLockEvent
+  | InsightsEvent
   | RealtimeEvent
   | VpnEvent
   | WebShieldEvent

@@ -13,7 +13,7 @@ export interface ButtonAction {
 }
 
 export interface ButtonProps extends ButtonAction {
-  variant?: 'primary' | 'destructive' | 'tonal' | 'text' | 'hero' | 'heroText';
+  variant?: 'primary' | 'destructive' | 'tonal' | 'text' | 'hero' | 'dangerHero' | 'heroText';
   /** Colours the `tonal` and `text` variants. */
   tone?: Tone;
   isCompact?: boolean;
@@ -40,6 +40,7 @@ export function Button({
     tonal: { backgroundColor: toneBackgrounds[tone], color: tone },
     text: { color: tone },
     hero: { backgroundColor: colors.onHero, color: 'onHeroButton' },
+    dangerHero: { backgroundColor: colors.onHero, color: 'onDangerHeroButton' },
     heroText: { color: 'onHero' },
   };
   const { backgroundColor, color } = appearances[variant];

@@ -9,7 +9,6 @@ import { createStoreRegistry } from '../../stores/createStoreRegistry';
 import type { Loadable } from '../../stores/defineStore';
 import { ThemeProvider } from '../../theme/ThemeProvider';
 import { ErrorBoundary } from '../common/ErrorBoundary';
-import { ToastHost } from '../common/Toast';
 import { StartupFailure } from './StartupFailure';
 
 /** What an entry point passes to each root component. */
@@ -45,7 +44,6 @@ function ServiceProviders({
                 >
                   {children}
                 </ErrorBoundary>
-                <ToastHost />
               </View>
             </KeyboardAvoidingView>
           </GestureHandlerRootView>

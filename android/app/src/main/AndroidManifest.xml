@@ -67,5 +67,15 @@
                 android:name="android.app.PROPERTY_SPECIAL_USE_FGS_SUBTYPE"
                 android:value="Security app: scans new apps and downloads for malware, checks joined Wi-Fi networks and enforces app locks." />
         </service>
+
+        <provider
+            android:name=".cleaner.SharedFileProvider"
+            android:authorities="${applicationId}.sharedfiles"
+            android:exported="false"
+            android:grantUriPermissions="true">
+            <meta-data
+                android:name="android.support.FILE_PROVIDER_PATHS"
+                android:resource="@xml/shared_file_paths" />
+        </provider>
     </application>
 </manifest>

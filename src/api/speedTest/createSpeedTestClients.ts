@@ -1,1 +1,0 @@
-export { createSpeedTestClients } from '../../modules/speedTest/createSpeedTestClients';
