@@ -7,7 +7,6 @@ import { installPrivacySamples } from './privacySamples';
 import { installThreatSamples } from './threatSamples';
 import { installVaultSamples } from './vaultSamples';
 import { installWebShieldSamples } from './webShieldSamples';
-import { installWifiSamples } from './wifiSamples';
 
 /** Fills an empty phone with invented apps, files, networks and usage. */
 export async function installSampleData(phone: FakePhone) {
@@ -20,7 +19,6 @@ export async function installSampleData(phone: FakePhone) {
     installPrivacySamples,
     installVaultSamples,
     installWebShieldSamples,
-    installWifiSamples,
   ];
   for (const installSamples of installers) await installSamples(phone);
 }

@@ -29,6 +29,8 @@ export async function createTestApp(options: TestAppOptions = {}) {
   installQuillon(phone, options.overrides);
   if (!options.isFirstLaunch) await skipOnboarding(phone, options.deniedPermissions);
   const services = await phone.appProcess.getServices();
+  // The default weekly scan would start in any test that advances the clock past a Sunday.
+  if (!options.isFirstLaunch) await services.settings.updateSettings({ scheduledScan: 'off' });
   if (options.settings) await services.settings.updateSettings(options.settings);
   await flushPromises();
 

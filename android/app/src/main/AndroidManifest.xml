@@ -59,13 +59,31 @@
             </intent-filter>
         </activity>
 
+        <activity
+            android:name=".overlay.OverlayActivity"
+            android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
+            android:excludeFromRecents="true"
+            android:exported="false"
+            android:launchMode="singleInstance"
+            android:resizeableActivity="false"
+            android:taskAffinity="${applicationId}.overlay"
+            android:windowSoftInputMode="stateAlwaysHidden" />
+
         <service
             android:name=".background.ProtectionService"
             android:exported="false"
             android:foregroundServiceType="specialUse">
             <property
                 android:name="android.app.PROPERTY_SPECIAL_USE_FGS_SUBTYPE"
-                android:value="Security app: scans new apps and downloads for malware, checks joined Wi-Fi networks and enforces app locks." />
+                android:value="Security app: scans new apps and downloads for malware, checks joined Wi-Fi networks, monitors the VPN tunnel and enforces app locks." />
+        </service>
+
+        <!-- Always-on mode could leave the phone offline after the 15 s teardown. -->
+        <service
+            android:name="com.wireguard.android.backend.GoBackend$VpnService"
+            android:exported="false"
+            android:permission="android.permission.BIND_VPN_SERVICE">
+            <meta-data android:name="android.net.VpnService.SUPPORTS_ALWAYS_ON" android:value="false" />
         </service>
 
         <provider

@@ -1,3 +1,0 @@
-import type { FakePhone } from '../fakes/createFakePhone';
-
-export async function installWifiSamples(_phone: FakePhone) {}
