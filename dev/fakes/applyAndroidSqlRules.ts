@@ -17,6 +17,8 @@ export interface SqliteEngine {
   runStatement(sql: string, parameters: SqlValue[]): unknown[];
   closeEngine(): void;
   assertWritable?(): void;
+  /** Runs once for each call that would cross to native code. */
+  onCall?(): void;
 }
 
 /** Makes a newer SQLite behave as react-native-sqlite-storage does on Android 11. */
@@ -39,11 +41,15 @@ export function applyAndroidSqlRules(engine: SqliteEngine): Database {
   }
 
   return {
-    query: async <Row>(sql: string, parameters?: SqlValue[]) =>
-      runStatement(sql, parameters) as Row[],
+    async query<Row>(sql: string, parameters?: SqlValue[]) {
+      engine.onCall?.();
+      return runStatement(sql, parameters) as Row[];
+    },
+
     close: async () => engine.closeEngine(),
 
     async execute(statements) {
+      engine.onCall?.();
       engine.assertWritable?.();
       runStatement('BEGIN');
       try {

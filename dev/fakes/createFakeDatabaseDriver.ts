@@ -25,14 +25,19 @@ export function createFakeDatabaseDriver(
     images: new Map<string, Uint8Array>(),
   });
   const databases = new Map<string, SqlJsDatabase>();
+  let callCount = 0;
+  const countCall = () => void (callCount += 1);
 
   return {
+    getCallCount: () => callCount,
+
     async openDatabase(fileName: string) {
       const database = databases.get(fileName) ?? new sqlJs.Database(images.get(fileName));
       databases.set(fileName, database);
       return applyAndroidSqlRules({
         runStatement: (sql, parameters) => runSqlJsStatement(database, sql, parameters),
         assertWritable: () => fileSystem.assertFreeSpace(fileName),
+        onCall: countCall,
         closeEngine: () => undefined,
       });
     },
@@ -42,6 +47,7 @@ export function createFakeDatabaseDriver(
       database.run('PRAGMA query_only = ON');
       return applyAndroidSqlRules({
         runStatement: (sql, parameters) => runSqlJsStatement(database, sql, parameters),
+        onCall: countCall,
         closeEngine: () => database.close(),
       });
     },

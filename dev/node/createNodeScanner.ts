@@ -25,15 +25,42 @@ export interface NodeScannerOptions {
   definitions: Definitions;
   /** Without it, the scan is offline. */
   reputationService?: ReputationService;
-  apps?: InstalledApp[];
+  appRecords?: AppRecord[];
+}
+
+/** An installed app that is known by its hash, with no APK on disk. */
+export interface AppRecord {
+  packageName: string;
+  sha256: string;
+  signerSha1?: string;
+}
+
+const APK_PATH_PREFIX = 'apk:';
+
+function convertAppRecord({ packageName, sha256, signerSha1 }: AppRecord): InstalledApp {
+  return {
+    packageName,
+    label: packageName,
+    uid: 0,
+    versionCode: 0,
+    isSystem: false,
+    isDeviceAdmin: false,
+    hasLauncherIcon: true,
+    installerPackageName: null,
+    installedAtMs: 0,
+    updatedAtMs: 0,
+    apkFiles: [{ path: APK_PATH_PREFIX + sha256, kind: 'file', sizeBytes: 0, modifiedAtMs: 0 }],
+    signerDigests: signerSha1 ? [signerSha1] : [],
+  };
 }
 
 /** The production scan service on a desktop, without the rest of the app. */
 export async function createNodeScanner({
   databaseDriver,
   reputationService,
-  apps = [],
-  ...options
+  appRecords = [],
+  fileSystem,
+  definitions,
 }: NodeScannerOptions) {
   const phoneState = createPhoneState();
   const changes = createEmitter<ChangeTopic>();
@@ -42,6 +69,11 @@ export async function createNodeScanner({
   connectivity.setConnectionType(reputationService ? 'wifi' : 'none');
   permissionGateway.setGranted('storage', true);
 
+  const apps = appRecords.map(convertAppRecord);
+  const hashFile = async (path: string) =>
+    path.startsWith(APK_PATH_PREFIX)
+      ? path.slice(APK_PATH_PREFIX.length)
+      : fileSystem.hashFile(path);
   const rejectCall = () => Promise.reject(new Error('this call needs a phone'));
   const appInventory: AppInventory = {
     listApps: async () => apps,
@@ -51,13 +83,14 @@ export async function createNodeScanner({
   };
 
   const { services } = createScanFeature({
-    ...options,
+    definitions,
+    fileSystem: { ...fileSystem, hashFile },
     ...(await openDatabases(databaseDriver)),
     changes,
     connectivity,
     appInventory,
     apps: createAppService({ appInventory, changes }),
-    archiveReader: createFakeArchiveReader(options.fileSystem, () => createHash('sha256')),
+    archiveReader: createFakeArchiveReader(fileSystem, () => createHash('sha256')),
     clock: createFakeClock(phoneState),
     crypto: webcrypto as WebCrypto,
     diagnostics: {

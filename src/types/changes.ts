@@ -22,6 +22,7 @@ export type ChangeTopic =
   | 'settings'
   | 'speedTestActivity'
   | 'speedTests'
+  | 'storageSummary'
   | 'threats'
   | 'usage'
   | 'usageGoals'

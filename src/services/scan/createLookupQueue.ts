@@ -5,6 +5,8 @@ import { SECOND_MS } from '../../utils/units';
 const LOOKUP_CONCURRENCY = 32;
 const LOOKUP_TIMEOUT_MS = 5 * SECOND_MS;
 const MAX_CONSECUTIVE_FAILURES = 5;
+// Bounds memory. It is more than a server at 50 ms answers in the 60 s after hashing ends.
+const MAX_PENDING_COUNT = 40_000;
 
 /** Receives null if the lookup failed or was never made. */
 type LookupCallback = (reputation: HashReputation | null) => void;
@@ -76,6 +78,7 @@ export function createLookupQueue(
       if (isStopped || results.has(sha256)) return callback(results.get(sha256) ?? null);
       const callbacks = pendingCallbacks.get(sha256);
       if (callbacks) return void callbacks.push(callback);
+      if (pendingCallbacks.size >= MAX_PENDING_COUNT) return callback(null);
       pendingCallbacks.set(sha256, [callback]);
       queuedHashes.push(sha256);
       startNextLookup();

@@ -1,4 +1,5 @@
 import { STORAGE_PATH } from '../../../dev/fakes/createFakeFileSystem';
+import { sumBy } from '../../../src/utils/collections';
 import { DAY_MS, HOUR_MS } from '../../../src/utils/units';
 import {
   createScanTestApp,
@@ -95,5 +96,40 @@ describe('the verdict cache', () => {
     phone.reputationService.setMode('answer');
 
     expect((await services.scan.runScan('full')).threats).toHaveLength(1);
+  });
+});
+
+describe('calls to native code', () => {
+  const FILE_COUNT = 5000;
+
+  async function createCountedApp() {
+    const { phone, services } = await createScanTestApp();
+    writeDistinctFiles(phone, FILE_COUNT);
+    await services.definitions.getVersion();
+    const fileSpies = (['hashFile', 'readBytes', 'getEntry', 'readDirectory'] as const).map(name =>
+      jest.spyOn(phone.fileSystem, name),
+    );
+    const getCallCount = () =>
+      sumBy(fileSpies, spy => spy.mock.calls.length) + phone.databaseDriver.getCallCount();
+
+    return async function countScanCalls() {
+      const initialCallCount = getCallCount();
+      await services.scan.runScan('full');
+      return getCallCount() - initialCallCount;
+    };
+  }
+
+  it('number about one a file in a first scan', async () => {
+    const countScanCalls = await createCountedApp();
+
+    expect(await countScanCalls()).toBeLessThan(1.05 * FILE_COUNT);
+  });
+
+  it('number one a directory plus one for 100 files in a rescan', async () => {
+    const directoryCount = 6;
+    const countScanCalls = await createCountedApp();
+    await countScanCalls();
+
+    expect(await countScanCalls()).toBeLessThanOrEqual(directoryCount + FILE_COUNT / 100);
   });
 });
