@@ -1,3 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+import { useLocale } from '../../hooks/useLocale';
+import { Row } from '../common/Row';
+import { OutcomeBadge } from './OutcomeBadge';
+import { useWifiNetwork } from './useWifiNetwork';
+
 export function WifiRow() {
-  return null;
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const { network, scan, status } = useWifiNetwork();
+  const statusText = status ? t(`wifi.statuses.${status}`) : ' ';
+  return (
+    <Row
+      icon="wifi"
+      title={t('wifi.title')}
+      subtitle={network ? network.identity.ssid || t('wifi.currentNetwork') : statusText}
+      trailing={scan && <OutcomeBadge scan={scan} />}
+      onPress={() => navigation.navigate('WifiScan')}
+    />
+  );
 }
