@@ -5,6 +5,7 @@ const PLAIN_DOMAIN = /^(?!.*xn--)(?:[\w-]+\.)*[a-z][\w-]*$/i;
 const URL_DELIMITER = /[\s/\\?#@]/;
 const IPV4_ADDRESS = /^\d+\.\d+\.\d+\.\d+$/;
 const IPV6_ADDRESS = /^\[?([\da-f.]*:[\da-f:.]*)(?:%[\w.-]+)?\]?$/i;
+const IPV4_MAPPED_ADDRESS = /^\[::ffff:([\da-f]{1,4}):([\da-f]{1,4})\]$/;
 
 export function removeTrailingDots(hostname: string): string {
   let endIndex = hostname.length;
@@ -29,4 +30,14 @@ export function normalizeHost(text: string): string | null {
 /** `host` must be normalized. */
 export function isIpAddress(host: string): boolean {
   return host.startsWith('[') || IPV4_ADDRESS.test(host);
+}
+
+/** Converts `[::ffff:cb00:7142]` to `203.0.113.66`, which is the same server. Returns any other host as it is. */
+export function unmapIpv4Address(host: string): string {
+  const hexWords = IPV4_MAPPED_ADDRESS.exec(host)?.slice(1);
+  if (!hexWords) return host;
+  return hexWords
+    .map(hexWord => parseInt(hexWord, 16))
+    .flatMap(word => [word >> 8, word & 0xff])
+    .join('.');
 }

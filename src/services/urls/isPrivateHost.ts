@@ -1,4 +1,4 @@
-import { isIpAddress } from './hosts';
+import { isIpAddress, unmapIpv4Address } from './hosts';
 
 const PRIVATE_IPV4_RANGES: [networkAddress: string, prefixLength: number][] = [
   ['0.0.0.0', 8],
@@ -12,32 +12,29 @@ const PRIVATE_IPV4_RANGES: [networkAddress: string, prefixLength: number][] = [
 
 /** Unspecified, loopback, unique local (fc00::/7), link-local and site-local (fe80::/9). */
 const PRIVATE_IPV6_ADDRESS = /^\[(?:::1?\]|f[cd][\da-f]{2}:|fe[89a-f][\da-f]:)/;
-const IPV4_MAPPED_ADDRESS = /^\[::ffff:([\da-f]{1,4}):([\da-f]{1,4})\]$/;
 
-/** Suffixes that are reserved or customary for local networks. */
-const PRIVATE_DOMAIN =
-  /(?:^|\.)(?:localhost|local|localdomain|internal|intranet|private|lan|home|corp|home\.arpa|fritz\.box)$/;
+/** Suffixes that are reserved or customary for networks outside the public DNS. */
+const PRIVATE_SUFFIX =
+  /(?:^|\.)(?:localhost|local|localdomain|internal|intranet|private|lan|home|corp|onion|home\.arpa|fritz\.box)$/;
 
 function convertIpv4ToNumber(address: string): number {
   return address.split('.').reduce((value, octet) => value * 256 + Number(octet), 0);
 }
 
-function isPrivateIpv4(address: number): boolean {
+function isPrivateIpv4(address: string): boolean {
   return PRIVATE_IPV4_RANGES.some(([networkAddress, prefixLength]) => {
-    const hostBitCount = 32 - prefixLength;
-    return address >>> hostBitCount === convertIpv4ToNumber(networkAddress) >>> hostBitCount;
+    const getPrefix = (text: string) => convertIpv4ToNumber(text) >>> (32 - prefixLength);
+    return getPrefix(address) === getPrefix(networkAddress);
   });
 }
 
-function isPrivateIpv6(host: string): boolean {
-  const [, highWord, lowWord] = IPV4_MAPPED_ADDRESS.exec(host) ?? [];
-  return highWord && lowWord
-    ? isPrivateIpv4(parseInt(highWord, 16) * 0x10000 + parseInt(lowWord, 16))
-    : PRIVATE_IPV6_ADDRESS.test(host);
+export function hasPrivateSuffix(domain: string): boolean {
+  return PRIVATE_SUFFIX.test(domain);
 }
 
-/** True if the normalized `host` has a meaning only on this device or its local network. */
-export function isPrivateHost(host: string): boolean {
-  if (!isIpAddress(host)) return !host.includes('.') || PRIVATE_DOMAIN.test(host);
-  return host.startsWith('[') ? isPrivateIpv6(host) : isPrivateIpv4(convertIpv4ToNumber(host));
+/** True if `normalizedHost` has a meaning only on this device or on a private network. */
+export function isPrivateHost(normalizedHost: string): boolean {
+  const host = unmapIpv4Address(normalizedHost);
+  if (!isIpAddress(host)) return !host.includes('.') || hasPrivateSuffix(host);
+  return host.startsWith('[') ? PRIVATE_IPV6_ADDRESS.test(host) : isPrivateIpv4(host);
 }

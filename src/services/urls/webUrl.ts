@@ -21,3 +21,8 @@ export function parseWebUrl(text: string): WebUrl | null {
   if (scheme !== 'http' && scheme !== 'https') return null;
   return { scheme, hostname: serializeHost(host), port, path: serializePath(record), query };
 }
+
+export function serializeWebUrl({ scheme, hostname, port, path, query }: WebUrl): string {
+  const authority = port === null ? hostname : `${hostname}:${port}`;
+  return `${scheme}://${authority}${path}${query ? `?${query}` : ''}`;
+}

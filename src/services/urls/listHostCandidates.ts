@@ -1,0 +1,16 @@
+import { getDomain } from 'tldts';
+import { isIpAddress, unmapIpv4Address } from './hosts';
+
+/** Returns the hosts whose listing condemns `hostname`, the most specific first. */
+export function listHostCandidates(hostname: string): string[] {
+  if (isIpAddress(hostname)) return [unmapIpv4Address(hostname)];
+  // With private suffixes, each customer of a shared host has a registrable domain of their own.
+  const registrableDomain =
+    getDomain(hostname, { allowPrivateDomains: true, extractHostname: false }) ?? hostname;
+  const labels = hostname.split('.');
+  const hostAndParents = labels
+    .map((_label, index) => labels.slice(index).join('.'))
+    .filter(host => host.length >= registrableDomain.length);
+  // URL bars hide a leading "www.".
+  return labels[0] === 'www' ? hostAndParents : [`www.${hostname}`, ...hostAndParents];
+}
