@@ -1,3 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+import { useLocale } from '../../hooks/useLocale';
+import { Row } from '../common/Row';
+import { useBlockedSiteCount } from './useBlockedSiteCount';
+
 export function BlockedSitesRow() {
-  return null;
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const siteCount = useBlockedSiteCount();
+  const subtitle = siteCount
+    ? t('webShield.blockedSites.count', { count: siteCount })
+    : t('webShield.blockedSites.rowHint');
+  return (
+    <Row
+      icon="block"
+      title={t('webShield.blockedSites.title')}
+      subtitle={subtitle}
+      onPress={() => navigation.navigate('BlockedSites')}
+    />
+  );
 }

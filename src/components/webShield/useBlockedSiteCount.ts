@@ -1,3 +1,6 @@
+import { useAppStore } from '../../hooks/useAppStore';
+import { blockedSiteCountStore } from '../../stores/webShieldStores';
+
 export function useBlockedSiteCount(): number | undefined {
-  return undefined;
+  return useAppStore(blockedSiteCountStore).data;
 }
