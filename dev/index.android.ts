@@ -6,6 +6,9 @@ import {
   createFakeUrlReputationService,
 } from './fakes/createFakeReputationServices';
 import { createFakeSpeedTestClient } from './fakes/speedTest/createFakeSpeedTestClient';
+import { createFakeVpnApi } from './fakes/vpn/createFakeVpnApi';
+import { createFakeVpnTunnel } from './fakes/vpn/createFakeVpnTunnel';
+import { createFakePortalProbe } from './fakes/wifi/createFakePortalProbe';
 import { SimulatedServicesBanner } from './SimulatedServicesBanner';
 
 registerApp(
@@ -14,6 +17,9 @@ registerApp(
     reputationService: createFakeReputationService(),
     speedTestClient: createFakeSpeedTestClient(),
     urlReputationService: createFakeUrlReputationService(),
+    portalProbe: createFakePortalProbe(),
+    vpnApi: createFakeVpnApi(),
+    vpnTunnel: createFakeVpnTunnel(),
   },
   SimulatedServicesBanner,
 );

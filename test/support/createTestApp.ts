@@ -1,12 +1,11 @@
-import { webcrypto } from 'node:crypto';
 import initSqlJs from 'sql.js';
 import { createFakePhone, type FakePhone } from '../../dev/fakes/createFakePhone';
 import { installQuillon } from '../../dev/fakes/installQuillon';
 import { skipOnboarding } from '../../dev/fakes/skipOnboarding';
-import type { WebCrypto } from '../../src/types/crypto';
 import type { Dependencies } from '../../src/types/dependencies';
 import type { PermissionKind } from '../../src/types/permissions';
 import type { Settings } from '../../src/types/settings';
+import { testCrypto } from './testCrypto';
 import { flushPromises } from './time';
 
 export interface TestAppOptions {
@@ -24,7 +23,7 @@ export type TestApp = Awaited<ReturnType<typeof createTestApp>>;
 
 /** Starts the production services on an empty fake phone, with no screen mounted. */
 export async function createTestApp(options: TestAppOptions = {}) {
-  const phone = createFakePhone({ sqlJs: await initSqlJs(), crypto: webcrypto as WebCrypto });
+  const phone = createFakePhone({ sqlJs: await initSqlJs(), crypto: testCrypto });
   await options.preparePhone?.(phone);
   installQuillon(phone, options.overrides);
   if (!options.isFirstLaunch) await skipOnboarding(phone, options.deniedPermissions);
