@@ -30,6 +30,7 @@ export function createFakeSecretStore({ state: phoneState, fileSystem }: FakeCor
       state.entries.delete(name);
     },
 
+    deleteAllSecrets: () => state.entries.clear(),
     isAvailable: () => state.isAvailable,
 
     /** A temporary Keystore failure: entries are unreadable and writes reject until it ends. */

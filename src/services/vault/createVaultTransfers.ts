@@ -1,0 +1,116 @@
+import type { BatchReport, ImportedOriginal, ImportReport, PickedPhoto } from '../../types/vault';
+import { createLazyValue } from '../../utils/concurrency';
+import type { ServiceContext } from '../serviceContext';
+import type { BatchRunner } from './createBatchRunner';
+import type { GalleryAccess } from './createGalleryAccess';
+import type { ItemFiles } from './createItemFiles';
+import type { ItemIndex } from './createItemIndex';
+import type { PhotoImporter } from './createPhotoImporter';
+import type { VaultSession } from './createVaultSession';
+
+interface VaultTransferDependencies extends Pick<
+  ServiceContext,
+  'diagnostics' | 'mediaStore' | 'permissions' | 'photoPicker'
+> {
+  batchRunner: BatchRunner;
+  gallery: GalleryAccess;
+  importer: PhotoImporter;
+  itemIndex: ItemIndex;
+  session: VaultSession;
+}
+
+/**
+ * Moves photos between the gallery and the vault. A batch takes the key when it starts, so it
+ * finishes even if the vault locks.
+ */
+export function createVaultTransfers(dependencies: VaultTransferDependencies) {
+  const { diagnostics, mediaStore, permissions, photoPicker } = dependencies;
+  const { batchRunner, gallery, importer, itemIndex, session } = dependencies;
+
+  const recordCleanupError = (error: unknown) =>
+    diagnostics.recordError('vault.cleanupFailed', error);
+
+  /** Runs once in each process, before any batch creates such files. */
+  const deleteLeftoverPlaintext = createLazyValue(async () => {
+    await importer.deletePickerCopies().catch(recordCleanupError);
+    await mediaStore.deletePendingPhotos().catch(recordCleanupError);
+  }).getValue;
+
+  async function importPickedPhotos(itemFiles: ItemFiles, pickedPhotos: PickedPhoto[]) {
+    const report: ImportReport = {
+      operation: 'import',
+      totalCount: pickedPhotos.length,
+      succeededCount: 0,
+      failedCount: 0,
+      originals: [],
+      hasOtherCopies: false,
+      hadStorageAccess: await permissions.checkPermission('storage'),
+      hadLocationAccess: await permissions.checkPermission('mediaLocation'),
+    };
+    const { failedCount } = await batchRunner.processInputs('import', pickedPhotos, async photo => {
+      const { itemId, original } = await importer.importPhoto(
+        itemFiles,
+        photo,
+        report.hadStorageAccess,
+      );
+      report.succeededCount += 1;
+      if (original) report.originals.push({ itemId, uri: original.photo.uri });
+      if (original?.hasOtherCopies) report.hasOtherCopies = true;
+      await batchRunner.storeImportReport(report);
+    });
+    return { ...report, failedCount };
+  }
+
+  async function runItemBatch<Input>(
+    operation: BatchReport['operation'],
+    inputs: Input[],
+    processInput: (input: Input, itemFiles: ItemFiles) => Promise<void>,
+  ) {
+    const itemFiles = session.getItemFiles();
+    const progress = { operation, completedCount: 0, totalCount: inputs.length };
+    return batchRunner.runBatch({ state: 'running', ...progress }, async () => {
+      await deleteLeftoverPlaintext();
+      const counts = await batchRunner.processInputs(operation, inputs, input =>
+        processInput(input, itemFiles),
+      );
+      return { operation, ...counts };
+    });
+  }
+
+  async function deleteItem(id: string) {
+    await itemIndex.deleteItem(id);
+    session.evictImages(id);
+  }
+
+  return {
+    deleteLeftoverPlaintext,
+
+    /** Shows the picker and encrypts the chosen photos. It deletes no original. */
+    async importPhotos() {
+      const itemFiles = session.getItemFiles();
+      return batchRunner.runBatch({ state: 'picking' }, async () => {
+        await deleteLeftoverPlaintext();
+        try {
+          const pickedPhotos = await photoPicker.pickPhotos();
+          return pickedPhotos.length > 0 ? await importPickedPhotos(itemFiles, pickedPhotos) : null;
+        } finally {
+          await importer.deletePickerCopies().catch(recordCleanupError);
+        }
+      });
+    },
+
+    deleteOriginals: (originals: ImportedOriginal[]) =>
+      runItemBatch('deleteOriginals', originals, async ({ itemId, uri }, itemFiles) =>
+        gallery.deleteOriginal(uri, await itemFiles.openFile(itemId, 'photo')),
+      ),
+
+    restoreItems: (ids: string[]) =>
+      runItemBatch('restore', ids, async (id, itemFiles) => {
+        const content = await itemFiles.openFile(id, 'photo');
+        await gallery.addPhoto(await itemFiles.readMetadata(id), content);
+        await deleteItem(id);
+      }),
+
+    deleteItems: (ids: string[]) => runItemBatch('delete', ids, deleteItem),
+  };
+}
