@@ -18,9 +18,10 @@ export type FakePhone = ReturnType<typeof createFakePhone>;
 /** An empty phone. Each member implements one of the app's dependencies and adds controls to it. */
 export function createFakePhone(options: FakeCoreOptions) {
   const core = createFakeCore(options);
+  const appLockFakes = createAppLockFakes(core);
   const phone = {
     ...core,
-    ...createAppLockFakes(core),
+    ...appLockFakes,
     ...createCleanerFakes(core),
     ...createDefinitionsFakes(core),
     ...createInsightsFakes(core),
@@ -30,7 +31,7 @@ export function createFakePhone(options: FakeCoreOptions) {
     ...createSpeedTestFakes(core),
     ...createVaultFakes(core),
     ...createVpnFakes(core),
-    ...createWebShieldFakes(core),
+    ...createWebShieldFakes(core, appLockFakes.overlayGateway),
     ...createWifiFakes(core),
   };
   return phone satisfies Dependencies;

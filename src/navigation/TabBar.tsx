@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useEffect, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View, type ViewStyle } from 'react-native';
 import { AppText } from '../components/common/AppText';
 import { Icon, type IconName } from '../components/common/Icon';
 import { Touchable } from '../components/common/Touchable';
@@ -41,11 +41,12 @@ function useIsKeyboardVisible(): boolean {
   return isVisible;
 }
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const { t } = useLocale();
   const { colors } = useTheme();
   const { isNarrow } = useLayout();
   const activeTab = findActiveTab(state);
+  const focusedOptions = descriptors[state.routes[state.index]?.key ?? '']?.options;
   if (useIsKeyboardVisible()) return null;
 
   return (
@@ -57,6 +58,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           borderColor: colors.border,
           paddingBottom: insets.bottom,
         },
+        focusedOptions?.tabBarStyle as ViewStyle,
       ]}
     >
       <View role="tablist" style={styles.tabs}>

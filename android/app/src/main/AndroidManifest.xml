@@ -40,8 +40,10 @@
         android:allowBackup="false"
         android:dataExtractionRules="@xml/data_extraction_rules"
         android:fullBackupContent="false"
+        android:hasFragileUserData="true"
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
+        android:manageSpaceActivity=".vault.ManageSpaceActivity"
         android:supportsRtl="false"
         android:theme="@style/AppTheme"
         android:usesCleartextTraffic="${usesCleartextTraffic}"
@@ -69,6 +71,12 @@
             android:taskAffinity="${applicationId}.overlay"
             android:windowSoftInputMode="stateAlwaysHidden" />
 
+        <activity
+            android:name=".vault.ManageSpaceActivity"
+            android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
+            android:exported="false"
+            android:windowSoftInputMode="adjustResize" />
+
         <service
             android:name=".background.ProtectionService"
             android:exported="false"
@@ -76,6 +84,17 @@
             <property
                 android:name="android.app.PROPERTY_SPECIAL_USE_FGS_SUBTYPE"
                 android:value="Security app: scans new apps and downloads for malware, checks joined Wi-Fi networks, monitors the VPN tunnel and enforces app locks." />
+        </service>
+
+        <service
+            android:name=".accessibility.QuillonAccessibilityService"
+            android:exported="true"
+            android:label="@string/app_name"
+            android:permission="android.permission.BIND_ACCESSIBILITY_SERVICE">
+            <intent-filter>
+                <action android:name="android.accessibilityservice.AccessibilityService" />
+            </intent-filter>
+            <meta-data android:name="android.accessibilityservice" android:resource="@xml/accessibility_service" />
         </service>
 
         <!-- Always-on mode could leave the phone offline after the 15 s teardown. -->
