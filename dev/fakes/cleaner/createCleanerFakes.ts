@@ -1,5 +1,6 @@
 import type { FakeCore } from '../createFakeCore';
+import { createFakeStorageGateway } from './createFakeStorageGateway';
 
-export function createCleanerFakes(_core: FakeCore) {
-  return {};
+export function createCleanerFakes(core: FakeCore) {
+  return { storageGateway: createFakeStorageGateway(core) };
 }

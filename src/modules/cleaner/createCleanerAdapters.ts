@@ -1,5 +1,6 @@
 import type { CleanerDeviceDependencies } from '../../types/cleaner';
+import NativeStorage from '../specs/NativeStorage';
 
 export function createCleanerAdapters(): CleanerDeviceDependencies {
-  return {};
+  return { storageGateway: NativeStorage };
 }
