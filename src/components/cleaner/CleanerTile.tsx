@@ -1,3 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import { useLocale } from '../../hooks/useLocale';
+import { Tile } from '../common/Tile';
+import { useCleanerStatus } from './useCleanerStatus';
+
 export function CleanerTile() {
-  return null;
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const statusProps = useCleanerStatus();
+  return (
+    <Tile
+      {...statusProps}
+      icon="cleaning-services"
+      tone="warning"
+      title={t('cleaner.title')}
+      onPress={() => navigation.navigate('Cleaner')}
+    />
+  );
 }

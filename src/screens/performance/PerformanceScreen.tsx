@@ -1,7 +1,19 @@
-import { Screen } from '../../components/common/Screen';
+import { CleanerCard } from '../../components/cleaner/CleanerCard';
+import { useAnalysisRefresh } from '../../components/cleaner/useAnalysisRefresh';
+import { HeroScreen } from '../../components/common/HeroScreen';
+import { StorageBreakdown } from '../../components/performance/StorageBreakdown';
+import { StorageHero } from '../../components/performance/StorageHero';
+import { SpeedTestCard } from '../../components/speedTest/SpeedTestCard';
 import { useLocale } from '../../hooks/useLocale';
 
 export function PerformanceScreen() {
   const { t } = useLocale();
-  return <Screen title={t('common.tabs.Performance')} />;
+  useAnalysisRefresh();
+  return (
+    <HeroScreen title={t('common.tabs.Performance')} hero={<StorageHero />}>
+      <CleanerCard />
+      <SpeedTestCard />
+      <StorageBreakdown />
+    </HeroScreen>
+  );
 }
