@@ -5,6 +5,7 @@ import {
   createFakeReputationService,
   createFakeUrlReputationService,
 } from './fakes/createFakeReputationServices';
+import { DISABLED_UPDATE_CLIENT } from './fakes/definitions/disabledUpdateClient';
 import { createFakeSpeedTestClient } from './fakes/speedTest/createFakeSpeedTestClient';
 import { createFakeVpnApi } from './fakes/vpn/createFakeVpnApi';
 import { createFakeVpnTunnel } from './fakes/vpn/createFakeVpnTunnel';
@@ -14,6 +15,7 @@ import { SimulatedServicesBanner } from './SimulatedServicesBanner';
 registerApp(
   {
     ...createAndroidAdapters(),
+    definitionsUpdateClient: DISABLED_UPDATE_CLIENT,
     reputationService: createFakeReputationService(),
     speedTestClient: createFakeSpeedTestClient(),
     urlReputationService: createFakeUrlReputationService(),

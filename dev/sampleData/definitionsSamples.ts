@@ -6,6 +6,9 @@ import { computeSha256 } from '../fakes/content';
 /** Harmless content whose hash the sample definitions list. */
 export const LISTED_FILE_CONTENT = 'Harmless sample that stands for Trojan.Dropper';
 
+/** Harmless content whose hash only a published sample update lists. */
+export const NEWLY_LISTED_FILE_CONTENT = 'Harmless sample that stands for a new Trojan.Dropper';
+
 const PHISHING: Classification = {
   detectionName: 'Phishing.Site',
   severity: 'high',
@@ -35,6 +38,13 @@ export const SAMPLE_INDICATORS: Indicator[] = [
   { kind: 'package', value: 'com.example.synchelper', ...STALKERWARE },
   { kind: 'signer', value: '5a'.repeat(20), ...STALKERWARE },
   { kind: 'package', value: 'com.example.familylocator', ...MONITORING },
+];
+
+/** What a published sample update lists. */
+export const UPDATED_INDICATORS: Indicator[] = [
+  ...SAMPLE_INDICATORS,
+  { kind: 'host', value: 'parcel-fees.example', ...PHISHING },
+  { kind: 'sha256', value: computeSha256(NEWLY_LISTED_FILE_CONTENT), ...DROPPER },
 ];
 
 const SAMPLE_FEEDS: FeedCredit[] = [

@@ -44,7 +44,6 @@ export const DEFINITIONS_DIRECTORY_NAME = 'definitions';
 /** The files in the definitions directory, and the file that is bundled with the app. */
 export interface DefinitionsStorage {
   getBundledRelease(): Promise<DefinitionsRelease>;
-  /** Rejects with the code ENOSPC if the disk is full. */
   copyBundledFile(fileName: string): Promise<void>;
   listFileNames(): Promise<string[]>;
   hashFile(fileName: string): Promise<string>;
@@ -54,8 +53,69 @@ export interface DefinitionsStorage {
   deleteFile(fileName: string): Promise<void>;
 }
 
+export interface DefinitionsManifest extends DefinitionsRelease {
+  fileName: string;
+  /** Ed25519 over the other fields, in base64. */
+  signature: string;
+}
+
+export interface DownloadRequest {
+  manifest: DefinitionsManifest;
+  /** The name of the file to write in the definitions directory. */
+  targetName: string;
+  onProgress(receivedBytes: number): void;
+}
+
+export interface DefinitionsUpdateClient {
+  /** The raw Ed25519 key in base64. Null if the build has none, which turns updates off. */
+  getPublicKey(): string | null;
+  /** Resolves with null for a 404. The caller verifies the signature and sets the timeout. */
+  fetchManifest(signal: AbortSignal): Promise<DefinitionsManifest | null>;
+  /** Streams at most `manifest.sizeBytes` to the disk, and resolves with the byte count. */
+  downloadFile(request: DownloadRequest, signal: AbortSignal): Promise<number>;
+}
+
+export type UpdateFailure =
+  | 'offline'
+  | 'unreachable'
+  | 'badSignature'
+  | 'olderVersion'
+  | 'incompleteDownload'
+  | 'wrongHash'
+  | 'diskFull'
+  | 'notInstallable';
+
+/** A `deferred` update waits for an unmetered network. */
+export type UpdateOutcome =
+  | { result: 'updated' | 'noUpdate' | 'disabled' | 'cancelled' }
+  | { result: 'deferred'; sizeBytes: number }
+  | { result: 'failed'; reason: UpdateFailure };
+
+export interface UpdateCheck {
+  outcome: UpdateOutcome;
+  checkedAt: string;
+  /** The version in use after the check. Null if the definitions were unreadable. */
+  installedVersion: string | null;
+}
+
+export type UpdateActivity =
+  | { state: 'idle' | 'checking' | 'installing' }
+  | { state: 'downloading'; receivedBytes: number; sizeBytes: number };
+
+export interface DefinitionsStatus {
+  summary: DefinitionsSummary;
+  /** Calendar days since the definitions were built. */
+  ageDays: number;
+  isOutdated: boolean;
+  areUpdatesEnabled: boolean;
+  activity: UpdateActivity;
+  lastCheck: UpdateCheck | null;
+}
+
 export interface DefinitionsDeviceDependencies {
   definitionsStorage: DefinitionsStorage;
 }
 
-export interface DefinitionsRemoteDependencies {}
+export interface DefinitionsRemoteDependencies {
+  definitionsUpdateClient: DefinitionsUpdateClient;
+}

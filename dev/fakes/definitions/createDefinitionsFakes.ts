@@ -1,6 +1,11 @@
 import type { FakeCore } from '../createFakeCore';
 import { createFakeDefinitionsStorage } from './createFakeDefinitionsStorage';
+import { createFakeUpdateClient } from './createFakeUpdateClient';
 
 export function createDefinitionsFakes(core: FakeCore) {
-  return { definitionsStorage: createFakeDefinitionsStorage(core) };
+  const definitionsStorage = createFakeDefinitionsStorage(core);
+  return {
+    definitionsStorage,
+    definitionsUpdateClient: createFakeUpdateClient(core, definitionsStorage),
+  };
 }

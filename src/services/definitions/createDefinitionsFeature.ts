@@ -1,7 +1,34 @@
 import type { BackgroundWorker } from '../../types/background';
+import { createMutex } from '../../utils/concurrency';
 import type { ServiceContext } from '../serviceContext';
+import { createDefinitionsUpdater } from './createDefinitionsUpdater';
 
-export function createDefinitionsFeature(_context: ServiceContext) {
-  const worker: BackgroundWorker = {};
-  return { services: {}, worker };
+export function createDefinitionsFeature(context: ServiceContext) {
+  const { definitions, diagnostics, runBackgroundTask, scan } = context;
+  const { pendingRecheck } = definitions;
+  const definitionsUpdater = createDefinitionsUpdater(context);
+  const runExclusive = createMutex();
+
+  /** A recheck that fails or is killed stays pending, and the next periodic job repeats it. */
+  function runPendingRecheck() {
+    return runExclusive(async () => {
+      const version = await pendingRecheck.readValue();
+      if (version === null) return;
+      const { scanRun } = await runBackgroundTask(() => scan.recheckCachedHashes({}));
+      const isSuperseded = (await pendingRecheck.readValue()) !== version;
+      if (scanRun.status === 'done' && !isSuperseded) await pendingRecheck.writeValue(null);
+    });
+  }
+
+  definitions.subscribeToUpgrades(() => {
+    runPendingRecheck().catch(error => diagnostics.recordError('definitions.recheck', error));
+  });
+
+  const worker: BackgroundWorker = {
+    async runDueJobs() {
+      await definitionsUpdater.checkIfDue();
+      await runPendingRecheck();
+    },
+  };
+  return { services: { definitionsUpdater }, worker };
 }
