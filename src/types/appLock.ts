@@ -1,6 +1,12 @@
 import type { MainActivityGateway, OverlayEvent, OverlayGateway } from './overlay';
 
-export type SecretType = 'pin' | 'pattern';
+export const SECRET_TYPES = ['pin', 'pattern'] as const;
+
+export type SecretType = (typeof SECRET_TYPES)[number];
+
+/** `unreadable` keeps everything locked. */
+export type LockState =
+  { state: 'unset' } | { state: 'set'; secretType: SecretType } | { state: 'unreadable' };
 
 export interface Secret {
   secretType: SecretType;

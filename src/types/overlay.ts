@@ -19,4 +19,5 @@ export interface MainActivityGateway {
 }
 
 export type OverlayEvent =
-  { type: 'mainActivityChanged'; state: MainActivityState } | { type: 'overlayStarted' };
+  | { type: 'mainActivityChanged'; state: MainActivityState }
+  | { type: 'overlayActivityChanged'; isVisible: boolean };

@@ -1,5 +1,4 @@
 import type { CoverPolicy } from '../../../src/types/appLock';
-import { OWN_PACKAGE_NAME } from '../../../src/types/apps';
 import type { FakeCore } from '../createFakeCore';
 import type { FakeOverlayGateway } from './createFakeOverlayGateway';
 
@@ -46,7 +45,7 @@ export function createFakeAppLockGateway(core: FakeCore, overlayGateway: FakeOve
   }
 
   function reportVisibleApps() {
-    const packageNames = listVisibleApps();
+    const packageNames = overlayGateway.isOverlayVisible() ? [] : listVisibleApps();
     if (canDetectApps() && packageNames.join() !== sentPackageNames?.join()) {
       sentPackageNames = packageNames;
       void appProcess.sendDeviceEvent({ type: 'visibleAppsChanged', packageNames });

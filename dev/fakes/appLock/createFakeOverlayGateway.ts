@@ -10,9 +10,18 @@ export function createFakeOverlayGateway({ display, appProcess, permissionGatewa
   let activityState: 'destroyed' | 'foreground' | 'background' = 'destroyed';
   let coveredPackageNames: string[] = [];
   let isScreenPinned = false;
+  let wasVisible = false;
+
+  function reportVisibility() {
+    const isVisible = activityState === 'foreground' && display.getState().isScreenOn;
+    if (isVisible === wasVisible) return;
+    wasVisible = isVisible;
+    void appProcess.sendDeviceEvent({ type: 'overlayActivityChanged', isVisible });
+  }
 
   function setActivityState(nextState: typeof activityState) {
     activityState = nextState;
+    reportVisibility();
     stateChanges.emit();
   }
 
@@ -20,6 +29,7 @@ export function createFakeOverlayGateway({ display, appProcess, permissionGatewa
     // Each call of display.showApps makes a new array, and brings those apps to the front.
     if (activityState === 'foreground' && visiblePackageNames !== coveredPackageNames)
       setActivityState('background');
+    reportVisibility();
   });
   appProcess.subscribeToDeath(() => {
     if (activityState !== 'destroyed') setActivityState('destroyed');
@@ -32,7 +42,6 @@ export function createFakeOverlayGateway({ display, appProcess, permissionGatewa
       if (activityState === 'foreground' || isScreenPinned || !canStartFromBackground) return;
       coveredPackageNames = display.getState().visiblePackageNames;
       setActivityState('foreground');
-      void appProcess.sendDeviceEvent({ type: 'overlayStarted' });
     },
 
     hideOverlay: async () => setActivityState('destroyed'),

@@ -12,6 +12,7 @@ export function createOverlayService({
   changes,
 }: Pick<ServiceContext, 'overlayGateway' | 'changes'>) {
   const requestedContents = new Set<OverlayContent>();
+  let isVisible = false;
 
   async function closeIfEmpty() {
     if (requestedContents.size === 0) await overlayGateway.hideOverlay();
@@ -33,7 +34,14 @@ export function createOverlayService({
       await closeIfEmpty();
     },
 
-    closeIfEmpty,
+    async handleActivityChanged(isActivityVisible: boolean) {
+      isVisible = isActivityVisible;
+      changes.emit('overlay');
+      // Kotlin starts the Activity on its own, and Android can restore it after a process death.
+      if (isVisible) await closeIfEmpty();
+    },
+
+    isVisible: () => isVisible,
     openLauncher: () => overlayGateway.openLauncher(),
   };
 }
