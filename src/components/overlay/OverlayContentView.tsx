@@ -1,5 +1,11 @@
-import { GradientBackground } from '../common/GradientBackground';
+import { useServices } from '../../hooks/useServices';
+import { useServiceState } from '../../hooks/useServiceState';
+import { LockOverlay } from '../appLock/LockOverlay';
 
+/** With no content, the Activity's opaque window background shows. */
 export function OverlayContentView() {
-  return <GradientBackground />;
+  const { appLock } = useServices();
+  const packageName = useServiceState(appLock.getPromptedPackageName);
+
+  return packageName === null ? null : <LockOverlay key={packageName} packageName={packageName} />;
 }
