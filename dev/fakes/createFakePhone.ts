@@ -25,7 +25,7 @@ export function createFakePhone(options: FakeCoreOptions) {
     ...createCleanerFakes(core),
     ...createDefinitionsFakes(core),
     ...createInsightsFakes(core),
-    ...createPrivacyFakes(core),
+    ...createPrivacyFakes({ ...core, ...appLockFakes }),
     ...createRealtimeFakes(core),
     ...createSettingsFakes(core),
     ...createSpeedTestFakes(core),
