@@ -1,5 +1,7 @@
 import { LAUNCHER_PACKAGE_NAME } from '../../fakes/createFakeDisplay';
+import { BROWSER_PACKAGE_NAME } from '../../fakes/webShield/createFakeBrowser';
 import { usePreview } from '../usePreview';
+import { BrowserApp } from './BrowserApp';
 import { Launcher } from './Launcher';
 
 function StandInApp({ packageName }: { packageName: string }) {
@@ -19,6 +21,8 @@ export function AppWindow({ packageName }: { packageName: string }) {
   switch (packageName) {
     case LAUNCHER_PACKAGE_NAME:
       return <Launcher />;
+    case BROWSER_PACKAGE_NAME:
+      return <BrowserApp />;
     default:
       return <StandInApp packageName={packageName} />;
   }
