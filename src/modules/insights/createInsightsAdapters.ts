@@ -1,6 +1,15 @@
-import type { InsightsDeviceDependencies } from '../../types/insights';
+import type { InsightsDeviceDependencies, UsageGateway } from '../../types/insights';
 import NativeTimeZone from '../specs/NativeTimeZone';
+import NativeUsage, { type Spec } from '../specs/NativeUsage';
 
 export function createInsightsAdapters(): InsightsDeviceDependencies {
-  return { timeZone: NativeTimeZone };
+  const untypedGateway: Pick<Spec, keyof UsageGateway> = NativeUsage;
+  return {
+    goalTimer: {
+      startTimer: delayMs => NativeUsage.startGoalTimer(delayMs),
+      cancelTimer: () => NativeUsage.cancelGoalTimer(),
+    },
+    timeZone: NativeTimeZone,
+    usageGateway: untypedGateway as UsageGateway,
+  };
 }

@@ -1,10 +1,19 @@
 import type { RouteTable } from '../../navigation/tabs';
+import { AddUsageGoalScreen } from './AddUsageGoalScreen';
 import { AppUsageScreen } from './AppUsageScreen';
+import { DataUsageScreen } from './DataUsageScreen';
+import { ScreenTimeScreen } from './ScreenTimeScreen';
 
 export type InsightsRouteParams = {
+  AddUsageGoal: undefined;
   AppUsage: { packageName: string };
+  DataUsage: undefined;
+  ScreenTime: undefined;
 };
 
 export const INSIGHTS_ROUTES: RouteTable<InsightsRouteParams> = {
+  AddUsageGoal: { component: AddUsageGoalScreen, tab: 'Insights' },
   AppUsage: { component: AppUsageScreen, tab: 'Insights' },
+  DataUsage: { component: DataUsageScreen, tab: 'Insights' },
+  ScreenTime: { component: ScreenTimeScreen, tab: 'Insights' },
 };

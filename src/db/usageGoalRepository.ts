@@ -1,0 +1,44 @@
+import type { Changes } from '../types/changes';
+import type { Database, SqlValue } from '../types/database';
+import type { GoalProgress, UsageGoal } from '../types/insights';
+import type { LocalDate } from '../types/timeZone';
+
+export type UsageGoalRepository = ReturnType<typeof createUsageGoalRepository>;
+
+export function createUsageGoalRepository(database: Database, changes: Changes) {
+  async function executeChange(sql: string, parameters: SqlValue[]) {
+    await database.execute([{ sql, parameters }]);
+    changes.emit('usageGoals');
+  }
+
+  return {
+    listGoals: (today: LocalDate) =>
+      database.query<GoalProgress>(
+        `SELECT goal.*, COALESCE(label, goal.packageName) AS label, COALESCE(foregroundMs, 0) AS todayMs
+          FROM usageGoals AS goal
+          LEFT JOIN usageLabels USING (packageName)
+          LEFT JOIN usageDays AS day ON day.date = ? AND day.packageName = goal.packageName
+          ORDER BY label COLLATE NOCASE`,
+        [today],
+      ),
+
+    /** An existing goal keeps its `notifiedOn`, and is untouched if the limit is the same. */
+    saveGoal: ({ packageName, dailyLimitMin, notifiedOn, startedOn }: UsageGoal) =>
+      executeChange(
+        `INSERT INTO usageGoals (packageName, dailyLimitMin, notifiedOn, startedOn) VALUES (?, ?, ?, ?)
+          ON CONFLICT (packageName) DO UPDATE
+          SET dailyLimitMin = excluded.dailyLimitMin, startedOn = excluded.startedOn
+          WHERE dailyLimitMin != excluded.dailyLimitMin`,
+        [packageName, dailyLimitMin, notifiedOn, startedOn],
+      ),
+
+    setNotifiedOn: (packageName: string, date: LocalDate | null) =>
+      executeChange('UPDATE usageGoals SET notifiedOn = ? WHERE packageName = ?', [
+        date,
+        packageName,
+      ]),
+
+    deleteGoal: (packageName: string) =>
+      executeChange('DELETE FROM usageGoals WHERE packageName = ?', [packageName]),
+  };
+}
