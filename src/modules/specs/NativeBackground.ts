@@ -4,6 +4,7 @@ export interface Spec extends TurboModule {
   beginTask(isLong: boolean): Promise<{ taskId: number; hasForegroundService: boolean }>;
   endTask(taskId: number): Promise<void>;
   setMonitorEnabled(name: string, isEnabled: boolean): Promise<boolean>;
+  setNotificationTexts(channelName: string, title: string): Promise<void>;
   isServiceRunning(): Promise<boolean>;
 }
 

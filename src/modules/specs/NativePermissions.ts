@@ -13,8 +13,16 @@ export type NativeGrants = {
   batteryExemption: boolean;
 };
 
+export type NativeRestrictions = {
+  apiLevel: number;
+  isInstalledFromFile: boolean;
+  isAdvancedProtectionOn: boolean;
+};
+
 export interface Spec extends TurboModule {
   getGrants(): Promise<NativeGrants>;
+  getRestrictions(): Promise<NativeRestrictions>;
+  shouldShowRationale(permission: string): Promise<boolean>;
   requestVpnConsent(): Promise<void>;
 }
 
