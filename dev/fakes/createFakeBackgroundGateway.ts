@@ -1,5 +1,6 @@
 import type { MonitorName } from '../../src/types/background';
 import type { DeviceEvent } from '../../src/types/deviceEvents';
+import { createEmitter } from '../../src/utils/createEmitter';
 import type { PhoneState } from './createPhoneState';
 
 /** Mirrors ProtectionService.kt and BackgroundModule.kt. */
@@ -7,22 +8,33 @@ export function createFakeBackgroundGateway(
   phoneState: PhoneState,
   sendDeviceEvent: (event: DeviceEvent) => Promise<void>,
 ) {
-  const { enabledMonitors } = phoneState.defineSection('monitors', {
+  const state = phoneState.defineSection('monitors', {
     enabledMonitors: new Set<MonitorName>(),
+    notificationTitle: '',
   });
+  const { enabledMonitors } = state;
   const activeTasks = new Map<number, { isLong: boolean }>();
+  const monitorStarts = createEmitter<MonitorName>();
+  let runningMonitors = new Set<MonitorName>();
   let lastTaskId = 0;
   let isRunning = false;
   let isStartRefused = false;
 
-  /** Starts or stops the service. Returns false if its start was refused. */
+  function synchronizeMonitors() {
+    const startedMonitors = [...enabledMonitors].filter(name => !runningMonitors.has(name));
+    runningMonitors = new Set(enabledMonitors);
+    startedMonitors.forEach(monitorStarts.emit);
+  }
+
+  /** Starts, updates or stops the service. Returns false if its start was refused. */
   function synchronizeService(isStartAllowed = !isStartRefused): boolean {
     const isNeeded =
       enabledMonitors.size > 0 || [...activeTasks.values()].some(task => task.isLong);
-    if (isNeeded === isRunning) return true;
-    if (isNeeded && !isStartAllowed) return false;
+    const isStarting = isNeeded && !isRunning;
+    if (isStarting && !isStartAllowed) return false;
     isRunning = isNeeded;
-    if (isRunning) void sendDeviceEvent({ type: 'protectionServiceStarted' });
+    synchronizeMonitors();
+    if (isStarting) void sendDeviceEvent({ type: 'protectionServiceStarted' });
     return true;
   }
 
@@ -45,11 +57,19 @@ export function createFakeBackgroundGateway(
       return synchronizeService();
     },
 
+    async setNotificationTexts(_channelName: string, title: string) {
+      state.notificationTitle = title;
+    },
+
     isServiceRunning: async () => isRunning,
 
     /** A fake sends a monitor's events only while this is true. */
-    isMonitorRunning: (name: MonitorName) => isRunning && enabledMonitors.has(name),
+    isMonitorRunning: (name: MonitorName) => runningMonitors.has(name),
+    subscribeToMonitorStart: monitorStarts.subscribe,
+    /** The title of the ongoing notification, or null while the service is not running. */
+    getOngoingTitle: () => (isRunning ? state.notificationTitle : null),
     getActiveTaskCount: () => activeTasks.size,
+    isStartRefused: () => isStartRefused,
     /** Android 12 and later refuse a start from the background. */
     setStartRefused: (isRefused: boolean) => void (isStartRefused = isRefused),
     synchronizeService,
@@ -59,6 +79,7 @@ export function createFakeBackgroundGateway(
     /** The service and all tasks end with the process. */
     handleProcessDeath() {
       activeTasks.clear();
+      runningMonitors.clear();
       isRunning = false;
     },
   };

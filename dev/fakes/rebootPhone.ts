@@ -1,8 +1,14 @@
 import type { FakePhone } from './createFakePhone';
 
 /** Mirrors a reboot and BootReceiver.kt. Resolves with the services of the app's new process. */
-export async function rebootPhone({ appProcess, backgroundGateway, clock }: FakePhone) {
+export async function rebootPhone({
+  appProcess,
+  backgroundGateway,
+  clock,
+  notificationGateway,
+}: FakePhone) {
   appProcess.killProcess();
+  notificationGateway.clearNotifications();
   clock.restartUptime();
   backgroundGateway.restoreService();
   await appProcess.sendDeviceEvent({ type: 'deviceBooted' });

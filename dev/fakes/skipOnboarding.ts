@@ -8,5 +8,6 @@ export async function skipOnboarding(
 ) {
   for (const kind of PERMISSION_KINDS)
     phone.permissionGateway.setGranted(kind, !deniedPermissions.includes(kind));
-  await phone.appProcess.getServices();
+  const { settings } = await phone.appProcess.getServices();
+  await settings.updateSettings({ onboardingStep: 'done' });
 }

@@ -9,6 +9,17 @@ export type DiagnosticsRepository = ReturnType<typeof createDiagnosticsRepositor
 
 export function createDiagnosticsRepository(database: Database, changes: Changes) {
   return {
+    /** Newest first. */
+    listEntries: () =>
+      database.query<DiagnosticEntry & { id: number }>(
+        'SELECT * FROM diagnosticEntries ORDER BY id DESC',
+      ),
+
+    async deleteEntries() {
+      await database.execute([{ sql: 'DELETE FROM diagnosticEntries' }]);
+      changes.emit('diagnostics');
+    },
+
     async addEntry(entry: DiagnosticEntry) {
       await database.execute([
         ...buildInserts('diagnosticEntries', [entry]),

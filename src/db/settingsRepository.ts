@@ -9,12 +9,14 @@ const DEFAULT_SETTINGS: Settings = {
   autoWifiScan: true,
   scheduledScan: 'weekly',
   scanTime: '03:00',
+  scanWeekday: 0,
   autoClean: 'off',
   autoCleanMinMb: 500,
   diagnosticsOptIn: false,
   locale: 'system',
   theme: 'system',
   mutedNotificationKinds: [],
+  onboardingStep: 'security',
   pushToken: null,
 };
 

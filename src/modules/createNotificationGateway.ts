@@ -1,5 +1,9 @@
 import notifee, { AndroidImportance, AndroidStyle } from '@notifee/react-native';
-import type { NotificationGateway, NotificationKind } from '../types/notifications';
+import {
+  NOTIFICATION_KINDS,
+  type NotificationGateway,
+  type NotificationKind,
+} from '../types/notifications';
 import { escapeHtml } from '../utils/text';
 
 const CHANNEL_IMPORTANCES: Record<NotificationKind, AndroidImportance> = {
@@ -16,6 +20,13 @@ export function createNotificationGateway(): NotificationGateway {
       await notifee.createChannel({ id: kind, name, importance: CHANNEL_IMPORTANCES[kind] });
     },
 
+    async listBlockedKinds() {
+      const channels = await notifee.getChannels();
+      return NOTIFICATION_KINDS.filter(kind =>
+        channels.some(channel => channel.id === kind && channel.blocked),
+      );
+    },
+
     async showNotification({ id, kind, title, body, target }) {
       // Notifee parses both texts as HTML on Android, and they can contain a file or network name.
       const bodyHtml = escapeHtml(body);
@@ -23,7 +34,7 @@ export function createNotificationGateway(): NotificationGateway {
         id,
         title: escapeHtml(title),
         body: bodyHtml,
-        data: target,
+        data: { ...target, postId: `${id}@${Date.now()}` },
         android: {
           channelId: kind,
           smallIcon: 'ic_notification',

@@ -19,11 +19,14 @@ const NOTIFICATION_SETTINGS = {
 
 /** Opens `settingsIntent` if Android no longer shows the dialog ("don't ask again"). */
 async function requestRuntimePermissions(
-  permissions: Permission[],
+  permissions: [Permission, ...Permission[]],
   settingsIntent: SettingsIntent = APP_DETAILS,
 ) {
+  const [mainPermission] = permissions;
+  // A second refusal also gives NEVER_ASK_AGAIN, and Settings must not open in answer to a refusal.
+  const isDialogExpected = await NativePermissions.shouldShowRationale(mainPermission);
   const results = await PermissionsAndroid.requestMultiple(permissions);
-  if (Object.values(results).includes(RESULTS.NEVER_ASK_AGAIN))
+  if (results[mainPermission] === RESULTS.NEVER_ASK_AGAIN && !isDialogExpected)
     await openSettingsIntent(settingsIntent);
 }
 
@@ -54,6 +57,7 @@ const PERMISSION_REQUESTS: Record<PermissionKind, () => Promise<void>> = {
 export function createPermissionGateway(): PermissionGateway {
   return {
     getGrants: () => NativePermissions.getGrants(),
+    getRestrictions: () => NativePermissions.getRestrictions(),
     requestPermission: kind => PERMISSION_REQUESTS[kind](),
   };
 }

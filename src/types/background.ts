@@ -1,7 +1,7 @@
 import type { DeviceEventHandlers } from './deviceEvents';
 
 /** The receivers and observers that ProtectionService can hold; see MonitorRegistry.kt. */
-export type MonitorName = 'realtime' | 'wifi' | 'vpn' | 'appLock';
+export type MonitorName = 'packages' | 'downloads' | 'wifi' | 'vpn' | 'appLock';
 
 export interface BackgroundTask {
   taskId: number;
@@ -15,6 +15,8 @@ export interface BackgroundGateway {
   endTask(taskId: number): Promise<void>;
   /** The choice survives a reboot. Resolves with false if Android refused to start the service. */
   setMonitorEnabled(name: MonitorName, isEnabled: boolean): Promise<boolean>;
+  /** Stores the texts of the service's notification, which Android cannot translate to the app's language. */
+  setNotificationTexts(channelName: string, title: string): Promise<void>;
   isServiceRunning(): Promise<boolean>;
 }
 

@@ -21,6 +21,8 @@ export interface LocalNotification {
 export interface NotificationGateway {
   /** Creates the channel, or renames it. */
   saveChannel(kind: NotificationKind, name: string): Promise<void>;
+  /** The kinds whose channel the user has turned off in Android's settings. */
+  listBlockedKinds(): Promise<NotificationKind[]>;
   showNotification(notification: LocalNotification): Promise<void>;
   cancelNotification(id: string): Promise<void>;
 }

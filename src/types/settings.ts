@@ -1,4 +1,5 @@
 import type { NotificationKind } from './notifications';
+import type { OnboardingStep } from './onboarding';
 
 export const LANGUAGES = ['en', 'es', 'de'] as const;
 
@@ -11,14 +12,28 @@ export interface Settings {
   scheduledScan: 'off' | 'daily' | 'weekly';
   /** Local time as HH:mm. */
   scanTime: string;
+  /** The day of a weekly scan, from 0 for Sunday to 6. */
+  scanWeekday: number;
   autoClean: 'off' | 'weekly';
   autoCleanMinMb: number;
   diagnosticsOptIn: boolean;
   locale: 'system' | Language;
   theme: 'system' | 'light' | 'dark';
   mutedNotificationKinds: NotificationKind[];
+  onboardingStep: OnboardingStep;
   /** Always null: every notification is local. */
   pushToken: string | null;
 }
 
-export interface SettingsDeviceDependencies {}
+export interface BuildInfo {
+  version: string;
+  buildNumber: string;
+  deviceModel: string;
+  androidVersion: string;
+}
+
+export interface SettingsDeviceDependencies {
+  buildInfoProvider: { getBuildInfo(): BuildInfo };
+  /** Android's share sheet. */
+  shareSheet: { shareText(text: string): Promise<void> };
+}

@@ -12,7 +12,8 @@ export function createWorkerDispatcher(
     permissions,
     apps,
     diagnostics,
-  }: Pick<ServiceContext, 'changes' | 'permissions' | 'apps' | 'diagnostics'>,
+    runBackgroundTask,
+  }: Pick<ServiceContext, 'changes' | 'permissions' | 'apps' | 'diagnostics' | 'runBackgroundTask'>,
   features: Record<string, { worker: BackgroundWorker }>,
 ) {
   const runExclusive = createMutex();
@@ -40,6 +41,7 @@ export function createWorkerDispatcher(
 
   return {
     async startWorkers() {
+      diagnostics.recordEvent('app.started');
       await dispatchCall('recoverState', worker => worker.recoverState?.());
       changes.subscribe(topic => {
         if (topic === 'settings' || topic === 'permissions') void applyConfiguration();
@@ -62,9 +64,11 @@ export function createWorkerDispatcher(
         return handleEvent?.(event);
       }),
 
-    async runDueJobs() {
-      await permissions.refreshGrants();
-      await dispatchCall('runDueJobs', worker => worker.runDueJobs?.());
-    },
+    /** Holds its own task: background-fetch gives none after an Activity has started, and else 30 s. */
+    runDueJobs: () =>
+      runBackgroundTask(async () => {
+        await permissions.refreshGrants();
+        await dispatchCall('runDueJobs', worker => worker.runDueJobs?.());
+      }),
   };
 }

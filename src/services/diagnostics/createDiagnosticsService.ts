@@ -5,6 +5,16 @@ interface DiagnosticsServiceDependencies extends Pick<ServiceContext, 'clock' | 
   diagnosticsRepository: DiagnosticsRepository;
 }
 
+// A class name or an error code. It cannot be a path, a URL or a sentence.
+const IDENTIFIER = /^[A-Z][A-Za-z_]{0,59}$/;
+
+/** Leaves out the message, which can contain a path or a URL. */
+function describeError(error: unknown): string {
+  if (!(error instanceof Error)) return typeof error;
+  const code = 'code' in error ? String(error.code) : '';
+  return [error.name, code].filter(part => IDENTIFIER.test(part)).join(' ');
+}
+
 export type DiagnosticsService = ReturnType<typeof createDiagnosticsService>;
 
 export function createDiagnosticsService({
@@ -26,9 +36,8 @@ export function createDiagnosticsService({
       addEntry(event, pairs.join(' '));
     },
 
-    /** Logs the error's class only, because its message can contain a path or a URL. */
     recordError(event: string, error: unknown) {
-      addEntry(event, error instanceof Error ? error.name : typeof error);
+      addEntry(event, describeError(error));
     },
   };
 }

@@ -1,7 +1,25 @@
 import type { BackgroundWorker } from '../../types/background';
+import { createLaunchService } from '../launch/createLaunchService';
+import { createThreatNotifier } from '../notifications/createThreatNotifier';
+import { createScanScheduler } from '../schedule/createScanScheduler';
 import type { ServiceContext } from '../serviceContext';
+import { createRealtimeService } from './createRealtimeService';
 
-export function createRealtimeFeature(_context: ServiceContext) {
-  const worker: BackgroundWorker = {};
-  return { services: {}, worker };
+export function createRealtimeFeature(context: ServiceContext) {
+  const threatNotifier = createThreatNotifier(context);
+  const realtime = createRealtimeService(context, threatNotifier);
+  const scanScheduler = createScanScheduler({ ...context, threatNotifier });
+  const launch = createLaunchService(context);
+
+  const worker: BackgroundWorker = {
+    async applyConfiguration() {
+      await Promise.all([realtime.synchronizeMonitors(), scanScheduler.applySchedule()]);
+    },
+    async runDueJobs() {
+      await Promise.all([realtime.runMissedChecks(), scanScheduler.runDueScan()]);
+    },
+    eventHandlers: { ...realtime.eventHandlers, ...launch.eventHandlers },
+  };
+
+  return { services: { realtime, scanScheduler, launch }, worker };
 }

@@ -1,0 +1,28 @@
+import { useLocale } from '../../hooks/useLocale';
+import { useServices } from '../../hooks/useServices';
+import type { LocalDate } from '../../types/timeZone';
+import { addCalendarDays } from '../../utils/localTime';
+
+const REFERENCE_SUNDAY: LocalDate = '2023-01-01';
+
+/** A schedule's dates and times belong to no time zone, so they are parsed and formatted as UTC. */
+export function useScheduleFormatters() {
+  const { formatInstant } = useLocale();
+  const hourCycle = useServices().systemSettings.uses24HourClock() ? 'h23' : 'h12';
+  const formatUtc = (text: string, options: Intl.DateTimeFormatOptions) =>
+    formatInstant(text, { ...options, timeZone: 'UTC' });
+
+  return {
+    /** `time` is HH:mm. */
+    formatTimeOfDay: (time: string) =>
+      formatUtc(`${REFERENCE_SUNDAY}T${time}:00Z`, {
+        hour: 'numeric',
+        minute: '2-digit',
+        hourCycle,
+      }),
+    formatWeekday: (weekday: number) =>
+      formatUtc(addCalendarDays(REFERENCE_SUNDAY, weekday), { weekday: 'long' }),
+    formatLocalDate: (date: LocalDate) =>
+      formatUtc(date, { weekday: 'long', day: 'numeric', month: 'long' }),
+  };
+}
