@@ -92,11 +92,10 @@ export function createThreatNotifier(dependencies: ThreatNotifierDependencies) {
   return {
     /** Pass it to a scan as `onNewThreats`. */
     reportThreats,
+    /** Call it before the background task ends, because timers stop with the task. */
+    flushThreats: buffer.flushItems,
 
-    /**
-     * Adds the threats of a completed run that another run found first, and posts at once, because
-     * timers stop when the background task ends.
-     */
+    /** Also reports the threats of a completed run that another run found first, then flushes. */
     async finishReport({ scanRun, threats: foundThreats }: ScanResult) {
       if (scanRun.status === 'done')
         await reportThreats(foundThreats.filter(threat => threat.scanRunId !== scanRun.id));
