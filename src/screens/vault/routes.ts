@@ -1,5 +1,8 @@
 import type { RouteTable } from '../../navigation/tabs';
+import { VaultScreen } from './VaultScreen';
 
-export type VaultRouteParams = {};
+export type VaultRouteParams = { Vault: undefined };
 
-export const VAULT_ROUTES: RouteTable<VaultRouteParams> = {};
+export const VAULT_ROUTES: RouteTable<VaultRouteParams> = {
+  Vault: { component: VaultScreen, tab: 'Privacy' },
+};

@@ -1,0 +1,127 @@
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
+import { useLocale } from '../../hooks/useLocale';
+import { useServices } from '../../hooks/useServices';
+import { SPACING } from '../../theme/metrics';
+import { ThemeProvider } from '../../theme/ThemeProvider';
+import type { VaultItem } from '../../types/vault';
+import { AppText } from '../common/AppText';
+import { Header } from '../common/Header';
+import { IconButton } from '../common/IconButton';
+import { ScreenFooter, ScreenFrame } from '../common/ScreenFrame';
+import { PhotoActions } from './PhotoActions';
+import { PhotoPager } from './PhotoPager';
+import { useBackAction } from './useBackAction';
+import { useDecryptedValue } from './useDecryptedValue';
+
+interface PhotoViewerProps {
+  items: VaultItem[];
+  initialIndex: number;
+  onClose(): void;
+}
+
+function useHiddenTabBar() {
+  const navigation = use(NavigationContext);
+  useEffect(() => {
+    navigation?.setOptions({ tabBarStyle: { display: 'none' } });
+    return () => navigation?.setOptions({ tabBarStyle: undefined });
+  }, [navigation]);
+}
+
+function PhotoCaption({ item }: { item: VaultItem }) {
+  const { t, formatBytes, formatDate } = useLocale();
+  const name = useDecryptedValue(useServices().vault.loadName, item);
+  const details = { date: formatDate(item.addedAt), size: formatBytes(item.sizeBytes) };
+  return (
+    <View accessible aria-live="polite" style={styles.fill}>
+      <AppText variant="rowTitle" isCentered numberOfLines={1} ellipsizeMode="middle">
+        {name.value ?? ' '}
+      </AppText>
+      <AppText variant="caption" color="textMuted" isCentered>
+        {t('vault.viewer.details', details)}
+      </AppText>
+    </View>
+  );
+}
+
+/** Covers the grid and the tab bar. Each gesture has a button, for TalkBack and for one-handed use. */
+export function PhotoViewer({ items, initialIndex, onClose }: PhotoViewerProps) {
+  const { t } = useLocale();
+  const { isLandscape } = useLayout();
+  const backAction = useBackAction(onClose);
+  const [requestedIndex, setRequestedIndex] = useState(initialIndex);
+  const [zoomedId, setZoomedId] = useState<string | null>(null);
+  const index = Math.min(requestedIndex, items.length - 1);
+  const item = items[index];
+  useHiddenTabBar();
+  useEffect(() => {
+    if (!item) onClose();
+  }, [item, onClose]);
+  if (!item) return null;
+
+  const isZoomed = zoomedId === item.id;
+  const setIsZoomed = (shouldZoom: boolean) => setZoomedId(shouldZoom ? item.id : null);
+
+  function showIndex(nextIndex: number) {
+    setZoomedId(null);
+    setRequestedIndex(nextIndex);
+  }
+
+  return (
+    <ThemeProvider preference="dark">
+      <View role="dialog" aria-label={t('vault.viewer.title')} style={StyleSheet.absoluteFill}>
+        <ScreenFrame>
+          <Header
+            title={t('vault.viewer.position', { number: index + 1, total: items.length })}
+            leadingAction={backAction}
+            actions={[
+              {
+                icon: isZoomed ? 'zoom-out' : 'zoom-in',
+                label: t(isZoomed ? 'vault.viewer.zoomOut' : 'vault.viewer.zoomIn'),
+                onPress: () => setIsZoomed(!isZoomed),
+              },
+            ]}
+          />
+          <PhotoPager
+            items={items}
+            currentItem={item}
+            index={index}
+            isZoomed={isZoomed}
+            onIndexChange={showIndex}
+            onZoomChange={setIsZoomed}
+          />
+          <ScreenFooter>
+            <View style={[styles.controls, isLandscape && styles.row]}>
+              <View style={[styles.row, isLandscape && styles.fill]}>
+                <IconButton
+                  icon="chevron-left"
+                  label={t('vault.viewer.previous')}
+                  isDisabled={index === 0}
+                  onPress={() => showIndex(index - 1)}
+                />
+                <PhotoCaption item={item} />
+                <IconButton
+                  icon="chevron-right"
+                  label={t('vault.viewer.next')}
+                  isDisabled={index === items.length - 1}
+                  onPress={() => showIndex(index + 1)}
+                />
+              </View>
+              <View style={isLandscape && styles.fill}>
+                <PhotoActions ids={[item.id]} />
+              </View>
+            </View>
+          </ScreenFooter>
+        </ScreenFrame>
+      </View>
+    </ThemeProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  controls: { gap: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
+});
