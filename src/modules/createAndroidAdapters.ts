@@ -14,7 +14,6 @@ import { createSystemSettings } from './createSystemSettings';
 import { createDefinitionsAdapters } from './definitions/createDefinitionsAdapters';
 import { createInsightsAdapters } from './insights/createInsightsAdapters';
 import { createPrivacyAdapters } from './privacy/createPrivacyAdapters';
-import { createRealtimeAdapters } from './realtime/createRealtimeAdapters';
 import { createSettingsAdapters } from './settings/createSettingsAdapters';
 import NativeArchives from './specs/NativeArchives';
 import NativeBackground from './specs/NativeBackground';
@@ -58,7 +57,6 @@ export function createAndroidAdapters(): DeviceDependencies {
     ...createDefinitionsAdapters(),
     ...createInsightsAdapters(),
     ...createPrivacyAdapters(),
-    ...createRealtimeAdapters(),
     ...createSettingsAdapters(),
     ...createVaultAdapters(),
     ...createWebShieldAdapters(),

@@ -10,6 +10,7 @@ import type { Dependencies } from '../types/dependencies';
 import type { DeviceEvent } from '../types/deviceEvents';
 import { createLazyValue } from '../utils/concurrency';
 import { HtmlView } from './HtmlView';
+import { registerBackgroundHandlers } from './realtime/registerBackgroundHandlers';
 
 const NATIVE_VIEWS = { HtmlView };
 
@@ -41,4 +42,6 @@ export function registerApp(
     const services = await getServices().catch(() => null);
     await services?.background.handleDeviceEvent(event);
   });
+
+  registerBackgroundHandlers(getServices);
 }

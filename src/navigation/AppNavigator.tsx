@@ -8,6 +8,7 @@ import { useState, type PropsWithChildren, type Ref } from 'react';
 import { ErrorBoundary } from '../components/common/ErrorBoundary';
 import { FadeIn } from '../components/common/FadeIn';
 import { SheetHost } from '../components/common/SheetHost';
+import { PermissionPromptHost } from '../components/permissions/PermissionPromptHost';
 import { LaunchRequestHandler } from '../components/realtime/LaunchRequestHandler';
 import { useServices } from '../hooks/useServices';
 import { useTheme } from '../theme/ThemeProvider';
@@ -56,6 +57,7 @@ export function AppNavigator({ navigationRef }: AppNavigatorProps) {
           ))}
         </Tab.Navigator>
         {isReady && <LaunchRequestHandler />}
+        <PermissionPromptHost />
       </SheetHost>
     </NavigationContainer>
   );

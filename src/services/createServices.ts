@@ -5,6 +5,7 @@ import { createCleanerFeature } from './cleaner/createCleanerFeature';
 import { createCoreContext } from './createCoreContext';
 import { createDefinitionsFeature } from './definitions/createDefinitionsFeature';
 import { createInsightsFeature } from './insights/createInsightsFeature';
+import { createThreatNotifier } from './notifications/createThreatNotifier';
 import { createPrivacyFeature } from './privacy/createPrivacyFeature';
 import { createRealtimeFeature } from './realtime/createRealtimeFeature';
 import { createScanFeature } from './scan/createScanFeature';
@@ -21,7 +22,8 @@ export type Services = Awaited<ReturnType<typeof createServices>>;
 export async function createServices(dependencies: Dependencies) {
   const core = await createCoreContext(dependencies);
   const scan = createScanFeature(core.context);
-  const context = { ...core.context, ...scan.services };
+  const threatNotifier = createThreatNotifier({ ...core.context, ...scan.services });
+  const context = { ...core.context, ...scan.services, threatNotifier };
   const appLock = createAppLockFeature(context);
   const features = {
     scan,

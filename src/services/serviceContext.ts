@@ -9,6 +9,7 @@ import type { RunBackgroundTask } from './background/createBackgroundTaskRunner'
 import type { DefinitionsService } from './definitions/createDefinitionsService';
 import type { DiagnosticsService } from './diagnostics/createDiagnosticsService';
 import type { NotificationService } from './notifications/createNotificationService';
+import type { ThreatNotifier } from './notifications/createThreatNotifier';
 import type { OverlayService } from './overlay/createOverlayService';
 import type { PermissionService } from './permissions/createPermissionService';
 import type { ScanService } from './scan/createScanService';
@@ -31,4 +32,5 @@ export interface ServiceContext extends Dependencies {
   definitions: DefinitionsService;
   scan: ScanService;
   threats: ThreatService;
+  threatNotifier: ThreatNotifier;
 }

@@ -13,7 +13,6 @@ import type { InsightsDeviceDependencies } from './insights';
 import type { NotificationGateway } from './notifications';
 import type { PermissionGateway } from './permissions';
 import type { PrivacyDeviceDependencies } from './privacy';
-import type { RealtimeDeviceDependencies } from './realtime';
 import type { ReputationService, UrlReputationService } from './reputation';
 import type { SettingsDeviceDependencies } from './settings';
 import type { SpeedTestRemoteDependencies } from './speedTest';
@@ -31,7 +30,6 @@ export interface DeviceDependencies
     DefinitionsDeviceDependencies,
     InsightsDeviceDependencies,
     PrivacyDeviceDependencies,
-    RealtimeDeviceDependencies,
     SettingsDeviceDependencies,
     VaultDeviceDependencies,
     WebShieldDeviceDependencies,

@@ -1,7 +1,5 @@
 import type { LaunchEvent } from './launch';
 
-export interface RealtimeDeviceDependencies {}
-
 /** `stopped` means that protection is on, but Android refused to start ProtectionService. */
 export type RealtimeStatus = 'off' | 'running' | 'stopped';
 

@@ -1,5 +1,0 @@
-import type { RealtimeDeviceDependencies } from '../../types/realtime';
-
-export function createRealtimeAdapters(): RealtimeDeviceDependencies {
-  return {};
-}
