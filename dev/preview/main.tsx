@@ -5,6 +5,7 @@ import { ControlPanel } from './panel/ControlPanel';
 import { PhoneFrame } from './system/PhoneFrame';
 import { PhoneShell } from './system/PhoneShell';
 import { QuillonWindow } from './system/QuillonWindow';
+import { VaultSystemLayers } from './system/VaultSystemLayers';
 import { PreviewContext } from './usePreview';
 
 declare global {
@@ -32,6 +33,7 @@ createRoot(document.getElementById('root') as HTMLElement).render(
       <PhoneShell>
         <QuillonWindow />
       </PhoneShell>
+      <VaultSystemLayers />
     </PhoneFrame>
     <ControlPanel />
   </PreviewContext>,

@@ -4,6 +4,7 @@ import { AppRegistry } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../App';
 import type { RootProps } from '../components/root/AppProviders';
+import { ManageSpaceRoot } from '../ManageSpaceRoot';
 import { OverlayRoot } from '../OverlayRoot';
 import { createServices } from '../services/createServices';
 import type { Dependencies } from '../types/dependencies';
@@ -33,6 +34,7 @@ export function registerApp(
 
   registerRoot('Quillon', App);
   registerRoot('QuillonOverlay', OverlayRoot);
+  registerRoot('QuillonManageSpace', ManageSpaceRoot);
 
   // BackgroundModule.kt ends this task. While it is active, timers run with no Activity.
   AppRegistry.registerHeadlessTask('QuillonKeepAlive', () => () => new Promise(() => undefined));
