@@ -2,10 +2,10 @@ import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { parseArgs } from 'node:util';
 import { resolveArgumentPath, runCommand } from '../../scripts/runCommand';
-import { parseWebUrl } from '../../src/services/urls/webUrl';
 import { runConcurrently } from '../../src/utils/concurrency';
 import { createNodeUrlChecker } from '../node/createNodeUrlChecker';
 import { openDefinitionsFile } from '../node/openDefinitionsFile';
+import { createEndpointClients } from './createEndpointClients';
 
 const USAGE =
   'Usage: npm run -s dev:check-url -- [--definitions <file>] [--endpoint <url>] < <one URL-bar text a line>';
@@ -28,11 +28,12 @@ runCommand(async () => {
     options: { definitions: { type: 'string' }, endpoint: { type: 'string' } },
   });
   if (positionals.length > 0) throw new Error(USAGE);
-  if (values.endpoint !== undefined && !parseWebUrl(values.endpoint)) {
-    throw new Error(`endpoint must be an http or https URL, got ${values.endpoint}`);
-  }
+  const clients = values.endpoint === undefined ? null : createEndpointClients(values.endpoint);
   const definitionsPath = values.definitions && resolveArgumentPath(values.definitions);
-  const checker = createNodeUrlChecker(await openDefinitionsFile(definitionsPath), values.endpoint);
+  const checker = createNodeUrlChecker(
+    await openDefinitionsFile(definitionsPath),
+    clients?.urlReputationService,
+  );
 
   async function checkLines(lines: string[]): Promise<string> {
     const outputLines: string[] = [];

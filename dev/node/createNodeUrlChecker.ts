@@ -1,18 +1,24 @@
-import { createHttpClient } from '../../src/api/createHttpClient';
-import { createReputationClients } from '../../src/api/createReputationClients';
 import { parseUrlBarText } from '../../src/services/urls/parseUrlBarText';
 import { createUrlChecker } from '../../src/services/webShield/createUrlChecker';
 import type { Definitions } from '../../src/types/definitions';
+import type { UrlReputationService } from '../../src/types/reputation';
+import { createFakeUrlReputationService } from '../fakes/createFakeReputationServices';
 
-/** The web shield's decision on a desktop. Without `endpoint`, it is offline. */
-export function createNodeUrlChecker(definitions: Definitions, endpoint = '') {
+/** The web shield's decision on a desktop. Without `urlReputationService`, it is offline. */
+export function createNodeUrlChecker(
+  definitions: Definitions,
+  urlReputationService?: UrlReputationService,
+) {
   const urlChecker = createUrlChecker({
     definitions,
     connectivity: {
-      getConnection: async () => ({ type: endpoint ? 'other' : 'none', isMetered: false }),
+      getConnection: async () => ({
+        type: urlReputationService ? 'other' : 'none',
+        isMetered: false,
+      }),
     },
     diagnostics: { recordError: (event, error) => console.error(`${event}: ${String(error)}`) },
-    urlReputationService: createReputationClients(createHttpClient(endpoint)).urlReputationService,
+    urlReputationService: urlReputationService ?? createFakeUrlReputationService(),
   });
 
   return {

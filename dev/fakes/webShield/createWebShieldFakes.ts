@@ -1,12 +1,9 @@
-import { createFakeOverlayGateway } from '../appLock/createFakeOverlayGateway';
+import type { FakeOverlayGateway } from '../appLock/createFakeOverlayGateway';
 import type { FakeCore } from '../createFakeCore';
 import { createFakeBrowser } from './createFakeBrowser';
 import { createFakeBrowserGateway } from './createFakeBrowserGateway';
 
-export function createWebShieldFakes(
-  core: FakeCore,
-  overlayGateway = createFakeOverlayGateway(core),
-) {
+export function createWebShieldFakes(core: FakeCore, overlayGateway: FakeOverlayGateway) {
   const browser = createFakeBrowser(core);
   let clipboardText = '';
   let focusedView: object | null = null;

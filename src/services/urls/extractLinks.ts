@@ -8,8 +8,10 @@ const LINK_SEPARATOR =
 const LABEL_CHARACTER = String.raw`[\w@+\u00c0-\u1fff-]`;
 const BARE_HOST = String.raw`(?<!${LABEL_CHARACTER})${LABEL_CHARACTER}+(?:\.(?!https?:)${LABEL_CHARACTER}+)+`;
 const LINK = new RegExp(String.raw`https?://\S+|${BARE_HOST}(?::\d+)?(?:[/?#]\S*)?`, 'gi');
+/** In "https://a.example,then", the sentence goes on with no space. Before "@" it would be a user name. */
+const TEXT_AFTER_HOST = /^(https?:\/\/[^/?#]*\.[\w-]+)[,;!)'’][^./?#@]*$/i;
 const EMBEDDED_URL = /(?<==)https?(?::\/\/|%3a%2f%2f)[^&]+/gi;
-const SENTENCE_PUNCTUATION = ".,;:!?…'‘’*~";
+const SENTENCE_PUNCTUATION = ".,;:!?…'‘’*_~";
 const OPENING_BRACKETS: Record<string, string> = { ')': '(', ']': '[', '}': '{' };
 
 export interface Link {
@@ -53,7 +55,7 @@ function listEmbeddedLinks({ url }: Link): Link[] {
 export function extractLinks(message: string): Link[] {
   const text = removeInvisibleCharacters(message).replace(LINK_SEPARATOR, ' ');
   const links = (text.match(LINK) ?? [])
-    .map(trimTrailingPunctuation)
+    .map(match => trimTrailingPunctuation(match).replace(TEXT_AFTER_HOST, '$1'))
     .flatMap(parseLink)
     .flatMap(link => [link, ...listEmbeddedLinks(link)]);
   return [...new Map(links.map(link => [link.address, link])).values()];

@@ -1,7 +1,5 @@
 import { parseWebUrl } from './webUrl';
 
-/** Names that the WHATWG parser only lower-cases: ASCII, no punycode, and no number as the last label. */
-const PLAIN_DOMAIN = /^(?!.*xn--)(?:[\w-]+\.)*[a-z][\w-]*$/i;
 const URL_DELIMITER = /[\s/\\?#@]/;
 const IPV4_ADDRESS = /^\d+\.\d+\.\d+\.\d+$/;
 const IPV6_ADDRESS = /^\[?([\da-f.]*:[\da-f:.]*)(?:%[\w.-]+)?\]?$/i;
@@ -20,10 +18,9 @@ export function removeTrailingDots(hostname: string): string {
  */
 export function normalizeHost(text: string): string | null {
   const host = text.trim();
-  if (PLAIN_DOMAIN.test(host)) return host.toLowerCase();
   const ipv6Address = IPV6_ADDRESS.exec(host)?.[1];
   if (!ipv6Address && (URL_DELIMITER.test(host) || host.includes(':'))) return null;
-  const url = parseWebUrl(`http://${ipv6Address ? `[${ipv6Address}]` : host}/`);
+  const url = parseWebUrl(`https://${ipv6Address ? `[${ipv6Address}]` : host}/`);
   return (url && removeTrailingDots(url.hostname)) || null;
 }
 

@@ -3,6 +3,9 @@
 import './installTextDecoder';
 import { parseURL, serializeHost, serializePath } from 'whatwg-url/lib/url-state-machine';
 
+/** A front page whose host the standard only lower-cases: ASCII, no punycode, and no number at its end. */
+const PLAIN_URL = /^https:\/\/(?!.*xn--)((?:[\w-]+\.)*[a-z][\w-]*)\/?$/i;
+
 /** An http or https URL. Credentials and fragment are dropped, so no code can send or store them. */
 export interface WebUrl {
   scheme: 'http' | 'https';
@@ -15,6 +18,10 @@ export interface WebUrl {
 
 /** Parses an absolute URL by the WHATWG URL Standard. Returns null if it is invalid or has another scheme. */
 export function parseWebUrl(text: string): WebUrl | null {
+  // The full parser takes seconds for a list of 400,000 hosts, nearly all of which are plain.
+  const hostname = PLAIN_URL.exec(text)?.[1]?.toLowerCase();
+  if (hostname) return { scheme: 'https', hostname, port: null, path: '/', query: null };
+
   const record = parseURL(text);
   if (!record || record.host === null) return null;
   const { scheme, host, port, query } = record;
