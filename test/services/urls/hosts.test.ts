@@ -1,7 +1,7 @@
 import fc from 'fast-check';
+import { URL } from 'whatwg-url';
 import { normalizeHost } from '../../../src/services/urls/hosts';
 import { isPrivateHost } from '../../../src/services/urls/isPrivateHost';
-import { parseWebUrl } from '../../../src/services/urls/webUrl';
 
 describe('normalizeHost', () => {
   it.each([
@@ -38,7 +38,9 @@ describe('normalizeHost', () => {
 
     fc.assert(
       fc.property(name, text => {
-        expect(normalizeHost(text)).toBe(parseWebUrl(`http://${text}`)?.hostname ?? null);
+        const url = `https://${text}`;
+
+        expect(normalizeHost(text)).toBe(URL.canParse(url) ? new URL(url).hostname : null);
       }),
       { seed: 1, numRuns: 500 },
     );
