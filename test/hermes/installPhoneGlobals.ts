@@ -1,0 +1,36 @@
+/**
+ * Stand-ins for what Hermes has on a phone and lacks in its CLI. What a phone lacks too stays
+ * absent: TextDecoder, Intl.PluralRules, structuredClone, toSorted and Object.groupBy.
+ * The Intl stand-ins ignore the locale, so Android's own number and date output is not tested.
+ */
+import { convertTextToBytes } from '../../src/utils/encoding';
+
+class TextEncoder {
+  encode = (text: string) => convertTextToBytes(text, 'utf8');
+}
+
+class NumberFormat {
+  constructor(
+    _languageTag: string,
+    private readonly options: Intl.NumberFormatOptions = {},
+  ) {}
+
+  format(value: number) {
+    return String(Number(value.toFixed(this.options.maximumFractionDigits ?? 3)));
+  }
+}
+
+class DateTimeFormat {
+  constructor(
+    _languageTag: string,
+    private readonly options: Intl.DateTimeFormatOptions = {},
+  ) {}
+
+  format(date: Date) {
+    if (this.options.hour) return date.toTimeString().slice(0, 5);
+    const dayAndMonth = `${date.getDate()}/${date.getMonth() + 1}`;
+    return this.options.year ? `${dayAndMonth}/${date.getFullYear()}` : dayAndMonth;
+  }
+}
+
+Object.assign(globalThis, { TextEncoder, Intl: { NumberFormat, DateTimeFormat } });
