@@ -1,4 +1,11 @@
-import { dragThroughDots, enterPin, PIN, setUpAppLock } from '../support/appLockSteps';
+import {
+  dragThroughDots,
+  enterPin,
+  PIN,
+  restartQuillon,
+  setUpAppLock,
+  setUpWithFingerprint,
+} from '../support/appLockSteps';
 import { expect, test, type PreviewDriver } from '../support/previewTest';
 
 async function openFromLauncher({ app, panel }: PreviewDriver, label: string) {
@@ -58,3 +65,22 @@ test('goes from the lock over a split screen to the launcher on Back', async ({ 
 
   await expect(app.getByRole('navigation', { name: 'Launcher' })).toBeVisible();
 });
+
+for (const viewport of [
+  { width: 320, height: 568 },
+  { width: 568, height: 320 },
+]) {
+  test(`fits every control of the lock screen into ${viewport.width} x ${viewport.height}`, async ({
+    preview,
+  }) => {
+    await preview.page.setViewportSize(viewport);
+    await preview.openPreview({ frame: 'off', language: 'de-DE' });
+    await setUpWithFingerprint(preview);
+
+    await restartQuillon(preview);
+    await preview.waitForText('appLock.useFingerprint');
+
+    for (const button of await preview.app.getByRole('button').all())
+      await expect(button).toBeInViewport({ ratio: 1 });
+  });
+}

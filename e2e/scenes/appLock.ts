@@ -1,4 +1,12 @@
-import { dragThroughDots, enterPin, PIN, setUpAppLock, typeDigits } from '../support/appLockSteps';
+import {
+  dragThroughDots,
+  enterPin,
+  PIN,
+  restartQuillon,
+  setUpAppLock,
+  setUpWithFingerprint,
+  typeDigits,
+} from '../support/appLockSteps';
 import type { PreviewDriver } from '../support/previewTest';
 import type { Scene } from '../support/scenes';
 
@@ -17,16 +25,6 @@ async function openSettings(preview: PreviewDriver) {
 async function openGallery(preview: PreviewDriver) {
   await preview.runInPage(({ phone }) => phone.display.showApps('com.example.gallery'));
   await preview.waitForText('appLock.appLocked', { label: 'Gallery' });
-}
-
-async function setUpWithFingerprint(preview: PreviewDriver) {
-  await setUpAppLock(preview, { secretType: 'pin', value: PIN }, { biometricEnabled: true });
-  await preview.runInPage(({ phone }) => phone.dialogs.queueChoice('Cancel'));
-}
-
-async function restartQuillon(preview: PreviewDriver) {
-  await preview.runInPage(({ phone }) => phone.appProcess.killProcess());
-  await preview.waitForText('appLock.quillonLocked');
 }
 
 export const SCENES: Scene[] = [

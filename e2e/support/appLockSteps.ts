@@ -48,3 +48,13 @@ export async function dragThroughDots({ app, page }: PreviewDriver, pattern: str
     if (dot === pattern[0]) await page.mouse.down();
   }
 }
+
+export async function setUpWithFingerprint(preview: PreviewDriver) {
+  await setUpAppLock(preview, { secretType: 'pin', value: PIN }, { biometricEnabled: true });
+  await preview.runInPage(({ phone }) => phone.dialogs.queueChoice('Cancel'));
+}
+
+export async function restartQuillon(preview: PreviewDriver) {
+  await preview.runInPage(({ phone }) => phone.appProcess.killProcess());
+  await preview.waitForText('appLock.quillonLocked');
+}

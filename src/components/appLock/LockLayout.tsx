@@ -2,11 +2,12 @@ import { NavigationRouteContext } from '@react-navigation/native';
 import { use, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useLayout } from '../../hooks/useLayout';
 import { useLocale } from '../../hooks/useLocale';
 import { useSecureWindow } from '../../hooks/useSecureWindow';
-import { RADIUS, SPACING } from '../../theme/metrics';
+import { RADIUS, SIZE, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
@@ -58,6 +59,7 @@ export function LockLayout({
   };
   const isSideBySide = isLandscape && width >= MIN_SIDE_BY_SIDE_WIDTH;
   const actionRow = <View style={styles.actions}>{actions}</View>;
+  useAnnouncement(title);
   useSecureWindow();
   useBackHandler(onBack);
 
@@ -125,6 +127,13 @@ const styles = StyleSheet.create({
   heading: { maxWidth: 400, alignItems: 'center', paddingHorizontal: SPACING.sm },
   headingPane: { flex: 1 },
   message: { paddingHorizontal: SPACING.md, paddingVertical: 2, borderRadius: RADIUS.button },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', maxWidth: '100%' },
+  // The height is reserved, so that no key moves when the fingerprint button appears.
+  actions: {
+    minHeight: SIZE.touchTarget,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    maxWidth: '100%',
+  },
   backButton: { position: 'absolute', top: SPACING.xs, left: SPACING.xs },
 });

@@ -11,7 +11,7 @@ const NO_DEADLINE_MS = Number.MAX_SAFE_INTEGER;
 
 interface AppLockDependencies extends Pick<
   ServiceContext,
-  'appLockGateway' | 'backgroundGateway' | 'changes' | 'clock' | 'overlay' | 'permissions'
+  'appLockGateway' | 'backgroundGateway' | 'clock' | 'overlay' | 'permissions'
 > {
   lockedApps: LockedAppService;
   lockSecret: LockSecretService;
@@ -19,7 +19,7 @@ interface AppLockDependencies extends Pick<
 
 /** Decides which visible app needs the Lock Overlay. Unlocks are held in memory only. */
 export function createAppLockService(dependencies: AppLockDependencies) {
-  const { appLockGateway, backgroundGateway, changes, clock, overlay, permissions } = dependencies;
+  const { appLockGateway, backgroundGateway, clock, overlay, permissions } = dependencies;
   const { lockedApps, lockSecret } = dependencies;
   const unlockDeadlines = new Map<string, number>();
   let visiblePackageNames: string[] = [];

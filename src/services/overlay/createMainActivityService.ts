@@ -19,9 +19,16 @@ export function createMainActivityService({
   let state = mainActivityGateway.getState();
   let stateUptimeMs = clock.getUptime().elapsedMs;
   let secureWindowCount = 0;
+  let visiblePackageNames: string[] = [];
 
   function emitExit() {
     exits.emit({ exitUptimeMs: state === 'visible' ? clock.getUptime().elapsedMs : stateUptimeMs });
+  }
+
+  function emitExitIfOnLauncher() {
+    if (state !== 'awaitingResult') return;
+    const launcherPackageName = mainActivityGateway.getLauncherPackageName();
+    if (visiblePackageNames.some(packageName => packageName === launcherPackageName)) emitExit();
   }
 
   return {
@@ -46,14 +53,16 @@ export function createMainActivityService({
       if (state === 'awaitingResult' && elapsedMs - stateUptimeMs >= RESULT_TIMEOUT_MS) emitExit();
       state = nextState;
       stateUptimeMs = elapsedMs;
+      if (state === 'visible') visiblePackageNames = [];
       if (state === 'hidden') emitExit();
+      // After Home on a system dialog, the launcher is reported before the Activity stops.
+      emitExitIfOnLauncher();
       changes.emit('overlay');
     },
 
     handleVisibleAppsChanged(packageNames: string[]) {
-      if (state !== 'awaitingResult') return;
-      const launcherPackageName = mainActivityGateway.getLauncherPackageName();
-      if (packageNames.some(packageName => packageName === launcherPackageName)) emitExit();
+      visiblePackageNames = packageNames;
+      emitExitIfOnLauncher();
     },
 
     handleScreenOff: emitExit,

@@ -114,6 +114,15 @@ describe('on return from a system screen that it opened, Quillon', () => {
     expect(services.quillonLock.isLocked()).toBe(true);
   });
 
+  it('is locked if the launcher was reported before its Activity stopped', async () => {
+    const { background, quillonLock } = (await createLockedPhone()).services;
+
+    await background.handleDeviceEvent({ type: 'visibleAppsChanged', packageNames: [LAUNCHER] });
+    await background.handleDeviceEvent({ type: 'mainActivityChanged', state: 'awaitingResult' });
+
+    expect(quillonLock.isLocked()).toBe(true);
+  });
+
   it('is locked if the screen turned off meanwhile', async () => {
     const { services, showApps, turnScreenOffAndOn } = await openSystemScreen();
 
