@@ -22,6 +22,8 @@ export function createVpnFeature(context: ServiceContext) {
   };
   const worker: BackgroundWorker = {
     recoverState: vpn.recoverSession,
+    // Runs when the app is reopened. Not awaited, because a silent peer takes 15 s to time out.
+    applyConfiguration: async () => void vpn.refreshState(),
     eventHandlers: { vpnCheckDue: vpn.checkpointSession },
   };
   return { services: { vpn, vpnHistory, vpnRegions: createVpnRegionService(context) }, worker };

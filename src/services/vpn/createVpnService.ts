@@ -149,13 +149,13 @@ export function createVpnService(dependencies: VpnServiceDependencies): VpnState
     async recoverSession() {
       for (const session of await dependencies.sessionRepository.listOpenSessions()) {
         const connection = createVpnConnection(dependencies, session);
+        activeConnection = connection;
         // The tunnel ends with the process, but outlives a restart of JavaScript alone.
         if (session.state === 'connected' && (await dependencies.vpnTunnel.getStatistics())) {
-          activeConnection = connection;
           void startAttempt(connection, connection.confirmPeer);
           break;
         }
-        await closeConnection(connection, 'INTERRUPTED');
+        await endConnection(connection, 'INTERRUPTED');
       }
       await synchronizeMonitor();
     },

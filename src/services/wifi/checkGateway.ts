@@ -4,6 +4,7 @@ import { runWithTimeout } from '../../utils/cancellation';
 import { SECOND_MS } from '../../utils/units';
 import type { ServiceContext } from '../serviceContext';
 import { isPrivateHost } from '../urls/isPrivateHost';
+import { listHostCandidates } from '../urls/listHostCandidates';
 
 const LOOKUP_TIMEOUT_MS = 2 * SECOND_MS;
 
@@ -17,8 +18,9 @@ export async function checkGateway(
   hosts: string[],
 ): Promise<Pick<WifiScan, 'gatewayFlagged' | 'gatewayChecked' | 'flaggedHost'>> {
   async function findListedHost() {
-    const indicators = await definitions.findIndicators('host', hosts);
-    return hosts.find(host => indicators.has(host)) ?? null;
+    const candidates = hosts.flatMap(listHostCandidates);
+    const indicators = await definitions.findIndicators('host', candidates);
+    return candidates.find(candidate => indicators.has(candidate)) ?? null;
   }
 
   async function lookUpHost(host: string) {

@@ -3,7 +3,7 @@ import type { ServiceContext } from '../serviceContext';
 import type { WifiNetwork } from './createNetworkReader';
 import type { WifiService } from './createWifiService';
 import { describeIssue } from './describeIssue';
-import { getNetworkFingerprint, isScanDue } from './scanPolicy';
+import { getNetworkFingerprint, isAutoScanEnabled, isScanDue } from './scanPolicy';
 import { findIssue } from './wifiChecks';
 
 const NOTIFICATION_ID = 'wifi';
@@ -15,10 +15,14 @@ interface AutoScannerDependencies extends Pick<
   wifi: WifiService;
 }
 
-function shouldNotify(scan: WifiScan, [previousScan]: WifiScan[]): boolean {
+function shouldNotify(scan: WifiScan, previousScans: WifiScan[]): boolean {
   // An unnamed network cannot be recognized, so its warning would repeat on every connection.
   if (scan.ssid === '' && scan.verdict !== 'unsafe') return false;
-  return !previousScan || findIssue(previousScan)?.cause !== findIssue(scan)?.cause;
+  const unnamedScan = previousScans.find(({ ssid }) => ssid === '');
+  const lastNamedScan = previousScans.find(({ ssid }) => ssid !== '');
+  return ![unnamedScan, lastNamedScan].some(
+    previousScan => previousScan && findIssue(previousScan)?.cause === findIssue(scan)?.cause,
+  );
 }
 
 export function createAutoScanner({
@@ -51,12 +55,14 @@ export function createAutoScanner({
   }
 
   async function cancelOutdatedNotification() {
-    const scan = (await wifi.getNetwork())?.scan;
+    const network = await wifi.getNetwork();
+    // If the hosts changed during the scan, its issue stands until the next scan has run.
+    const scan = network?.scan ?? network?.relatedScans[0];
     if (!scan || findIssue(scan) === null) await notifications.cancelNotification(NOTIFICATION_ID);
   }
 
   return async function runAutoScan() {
-    if (!settings.getSettings().autoWifiScan) return;
+    if (!isAutoScanEnabled(settings.getSettings())) return;
     const result = await wifi.scanNetworkIf(claimScan);
     if (result && shouldNotify(result.scan, result.previousScans)) await notifyOfIssue(result.scan);
     await cancelOutdatedNotification();

@@ -3,6 +3,7 @@ import type { BackgroundWorker } from '../../types/background';
 import type { ServiceContext } from '../serviceContext';
 import { createAutoScanner } from './createAutoScanner';
 import { createWifiService } from './createWifiService';
+import { isAutoScanEnabled } from './scanPolicy';
 
 export function createWifiFeature(context: ServiceContext) {
   const { backgroundGateway, changes, database, diagnostics, settings } = context;
@@ -16,7 +17,7 @@ export function createWifiFeature(context: ServiceContext) {
       changes.emit('wifi');
       // Not awaited, because a scan can take seconds and would delay the other workers.
       runAutoScan().catch(error => diagnostics.recordError('wifi.runAutoScan', error));
-      await backgroundGateway.setMonitorEnabled('wifi', settings.getSettings().autoWifiScan);
+      await backgroundGateway.setMonitorEnabled('wifi', isAutoScanEnabled(settings.getSettings()));
     },
     eventHandlers: {
       wifiChanged() {

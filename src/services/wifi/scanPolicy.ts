@@ -1,6 +1,12 @@
+import type { Settings } from '../../types/settings';
 import type { WifiScan } from '../../types/wifi';
 import type { WifiNetwork } from './createNetworkReader';
 import { isOpenOrWep, SECURITY_PROFILES } from './wifiChecks';
+
+/** No request may leave the device before onboarding has disclosed it. */
+export function isAutoScanEnabled({ autoWifiScan, onboardingStep }: Settings): boolean {
+  return autoWifiScan && onboardingStep === 'done';
+}
 
 /** Changes whenever something that a scan depends on changes. */
 export function getNetworkFingerprint({ identity, connection }: WifiNetwork): string {
