@@ -25,6 +25,8 @@ export interface CleanerItem {
   category: CleanCategory;
   /** A `protected` item is listed for information, and can never be selected. */
   selection: 'selected' | 'unselected' | 'protected';
+  /** The app whose cache holds the item. */
+  ownerPackageName?: string;
 }
 
 export interface SkippedItem {

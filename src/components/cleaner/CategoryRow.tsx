@@ -10,8 +10,7 @@ import type { CleanCategory, CleanerItem } from '../../types/cleaner';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Row';
 import { Touchable } from '../common/Touchable';
-import { CATEGORY_APPEARANCES } from './categoryAppearance';
-import { useItemText } from './useItemText';
+import { CATEGORY_APPEARANCES, getCountKey } from './categoryAppearance';
 
 const CHECKBOX_STATES = {
   all: { checked: true, icon: 'check-box', color: 'primary' },
@@ -51,7 +50,6 @@ export function CategoryRow({
   items: CleanerItem[];
 }) {
   const { t, formatBytes } = useLocale();
-  const { describeCount } = useItemText();
   const { isNarrow } = useLayout();
   const navigation = useNavigation();
   const rowProps = {
@@ -66,7 +64,9 @@ export function CategoryRow({
     if (category === 'largeFiles')
       return selectedCount > 0 ? t('cleaner.someSelected', counts) : t('cleaner.chooseOneByOne');
     const isMixed = selectedCount > 0 && selectedCount < items.length;
-    return isMixed ? t('cleaner.someSelected', counts) : describeCount(category, items.length);
+    return isMixed
+      ? t('cleaner.someSelected', counts)
+      : t(getCountKey(category), { count: items.length });
   }
 
   const size = formatBytes(sumItemBytes(items));

@@ -3,8 +3,7 @@ import { filterByCategory, sumItemBytes } from '../../services/cleaner/selection
 import type { CleanCategory, CleanerItem } from '../../types/cleaner';
 import { getFileName } from '../../utils/paths';
 import { Row } from '../common/Row';
-import { CATEGORY_APPEARANCES } from './categoryAppearance';
-import { useItemText } from './useItemText';
+import { CATEGORY_APPEARANCES, getCountKey } from './categoryAppearance';
 
 const MAX_NAME_COUNT = 4;
 
@@ -17,7 +16,6 @@ interface CategoryTotalRowProps {
 /** Sums up one category of a clean, and names the files that nothing recreates. */
 export function CategoryTotalRow({ category, items }: CategoryTotalRowProps) {
   const { t, formatBytes } = useLocale();
-  const { describeCount } = useItemText();
   const categoryItems = filterByCategory(items, category);
   const showsNames =
     (category === 'installers' || category === 'largeFiles') &&
@@ -29,7 +27,7 @@ export function CategoryTotalRow({ category, items }: CategoryTotalRowProps) {
       subtitle={
         showsNames
           ? categoryItems.map(item => getFileName(item.entry.path)).join('\n')
-          : describeCount(category, categoryItems.length)
+          : t(getCountKey(category), { count: categoryItems.length })
       }
       value={formatBytes(sumItemBytes(categoryItems))}
     />

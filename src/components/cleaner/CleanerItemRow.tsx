@@ -14,22 +14,10 @@ import { ChoiceRow } from '../common/ChoiceRow';
 import { Row, type RowProps } from '../common/Row';
 import { showToast } from '../common/Toast';
 import { CATEGORY_APPEARANCES, CONTENT_APPEARANCES } from './categoryAppearance';
-import { useItemText } from './useItemText';
+import { ItemDetails } from './ItemDetails';
 
 interface ItemProps {
   item: CleanerItem;
-}
-
-function ItemDetails({ item }: ItemProps) {
-  const { formatBytes, formatDate } = useLocale();
-  const { describeLocation } = useItemText();
-  const details = [formatDate(item.entry.modifiedAtMs), describeLocation(item)];
-  if (item.entry.kind === 'file') details.unshift(formatBytes(item.entry.sizeBytes));
-  return (
-    <AppText variant="caption" color="textMuted">
-      {details.join(' · ')}
-    </AppText>
-  );
 }
 
 function SelectableRow({
@@ -99,5 +87,6 @@ function ProtectedRow({ item }: ItemProps) {
 export function CleanerItemRow({ item }: ItemProps) {
   if (item.selection === 'protected') return <ProtectedRow item={item} />;
   if (item.category === 'installers') return <InstallerRow item={item} />;
-  return <SelectableRow item={item} />;
+  const ownerIcon = item.ownerPackageName ? <AppIcon packageName={item.ownerPackageName} /> : null;
+  return <SelectableRow item={item} leading={ownerIcon} />;
 }

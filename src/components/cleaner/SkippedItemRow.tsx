@@ -1,13 +1,11 @@
 import { useLocale } from '../../hooks/useLocale';
 import type { SkippedItem } from '../../types/cleaner';
 import { getFileName } from '../../utils/paths';
-import { AppText } from '../common/AppText';
 import { Row } from '../common/Row';
-import { useItemText } from './useItemText';
+import { ItemDetails } from './ItemDetails';
 
 export function SkippedItemRow({ item, reason }: SkippedItem) {
-  const { t, formatBytes } = useLocale();
-  const { describeLocation } = useItemText();
+  const { t } = useLocale();
   const tone = reason === 'failed' ? 'warning' : 'info';
   return (
     <Row
@@ -17,9 +15,7 @@ export function SkippedItemRow({ item, reason }: SkippedItem) {
       subtitle={t(`cleaner.skipReasons.${reason}`)}
       subtitleTone={tone}
     >
-      <AppText variant="caption" color="textMuted">
-        {`${formatBytes(item.entry.sizeBytes)} · ${describeLocation(item)}`}
-      </AppText>
+      <ItemDetails item={item} />
     </Row>
   );
 }

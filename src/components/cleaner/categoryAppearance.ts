@@ -22,3 +22,7 @@ export const CONTENT_APPEARANCES: Record<ContentType, Appearance> = {
   documents: { icon: 'description', tone: 'danger' },
   other: { icon: 'inventory-2', tone: 'warning' },
 };
+
+export function getCountKey(category: CleanCategory) {
+  return category === 'emptyDirectories' ? 'cleaner.directoryCount' : 'cleaner.fileCount';
+}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { ConfirmSheet } from '../../components/common/ConfirmSheet';
 import { HeroScreen } from '../../components/common/HeroScreen';
 import { RecentSpeedTests } from '../../components/speedTest/RecentSpeedTests';
@@ -26,6 +26,8 @@ export function SpeedTestScreen() {
   useAnnouncement(
     activity.state === 'failed' ? t(`speedTest.failures.${activity.failure}.title`) : null,
   );
+  // An outcome describes the connection of that moment, so a later visit does not open on it.
+  useEffect(() => speedTest.dismissOutcome, [speedTest]);
 
   function startTest(isDataUseAccepted: boolean) {
     runAction(async () => {

@@ -10,11 +10,12 @@ import {
   findCandidateCategory,
   MIN_LARGE_FILE_BYTES,
 } from './createDeletionPolicy';
-import { findRootPath, getDirectoryKind, listRootPaths } from './directoryKinds';
+import { findCacheOwner, findRootPath, getDirectoryKind, listRootPaths } from './directoryKinds';
 import { getDefaultSelection } from './selection';
 import { getContentType } from './userContent';
 
-const READ_CONCURRENCY = 4;
+/** More than the native pool has threads, so that none of them waits for JavaScript. */
+const READ_CONCURRENCY = 32;
 
 export interface AnalysisOptions {
   signal?: AbortSignal;
@@ -68,7 +69,8 @@ export async function analyzeStorage(
     const decision = await decideDeletion(entry);
     if (decision.verdict === 'deletable') {
       const { category } = decision;
-      items.push({ entry, category, selection: getDefaultSelection(category) });
+      const ownerPackageName = findCacheOwner(entry.path, layout);
+      items.push({ entry, category, selection: getDefaultSelection(category), ownerPackageName });
     } else if (decision.verdict === 'userContent' && entry.sizeBytes >= MIN_LARGE_FILE_BYTES) {
       items.push({ entry, category: 'largeFiles', selection: 'protected' });
     }

@@ -1,3 +1,4 @@
+import { OWN_PACKAGE_NAME } from '../../types/apps';
 import type { StorageLayout } from '../../types/fileSystem';
 import { isInsideDirectory } from '../../utils/paths';
 
@@ -16,7 +17,7 @@ export type DirectoryKind =
 
 // The patterns match a path relative to its root, such as `/DCIM/Camera`. Shared storage ignores case.
 const THUMBNAILS = /^\/(DCIM|Pictures|Movies|Music)\/\.thumbnails$/i;
-const APP_CACHE = /^\/Android\/media\/[^/]+\/\.?cache(?=\/|$)/i;
+const APP_CACHE = /^\/Android\/media\/([^/]+)\/\.?cache(?=\/|$)/i;
 const LIBRARY =
   /^\/(Android|Alarms|Audiobooks|DCIM|Documents|Movies|Music|Notifications|Pictures|Podcasts|Recordings|Ringtones)(\/|$)/i;
 const STANDARD =
@@ -54,7 +55,17 @@ export function getDirectoryKind(path: string, layout: StorageLayout): Directory
   return LIBRARY.test(relativePath) ? 'library' : 'general';
 }
 
+function getRelativePath(path: string, layout: StorageLayout): string {
+  return path.slice(findRootPath(path, layout)?.length);
+}
+
+/** Returns the package name of the app whose cache holds `path`. */
+export function findCacheOwner(path: string, layout: StorageLayout): string | undefined {
+  if (isInsideDirectory(path, layout.cachePath)) return OWN_PACKAGE_NAME;
+  return APP_CACHE.exec(getRelativePath(path, layout))?.[1];
+}
+
 /** True for the directories that Android and its apps expect to exist. */
 export function isStandardDirectory(path: string, layout: StorageLayout): boolean {
-  return STANDARD.test(path.slice(findRootPath(path, layout)?.length));
+  return STANDARD.test(getRelativePath(path, layout));
 }

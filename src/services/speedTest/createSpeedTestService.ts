@@ -97,6 +97,10 @@ export function createSpeedTestService(
     cancelSpeedTest: () => controller.abort(),
     listSpeedTests: repository.listSpeedTests,
 
+    dismissOutcome() {
+      if (activity.state === 'done' || activity.state === 'failed') setActivity({ state: 'idle' });
+    },
+
     /** On cellular or a metered network, it sends nothing unless `isDataUseAccepted`. */
     async runSpeedTest({ isDataUseAccepted = false } = {}): Promise<{ needsConsent: boolean }> {
       const connection = await connectivity.getConnection();
