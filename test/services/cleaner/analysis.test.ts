@@ -3,7 +3,13 @@ import { OWN_PACKAGE_NAME } from '../../../src/types/apps';
 import { MEGABYTE, MINUTE_MS } from '../../../src/utils/units';
 import { createTestApp } from '../../support/createTestApp';
 import { flushPromises } from '../../support/time';
-import { addDirectory, addFile, analyzeItems, APP_CACHE, getListedItems } from './cleanerFixtures';
+import {
+  addDirectory,
+  addFile,
+  analyzeItems,
+  APP_CACHE,
+  getListedItems,
+} from '../../support/cleanerFixtures';
 
 it('lists the five categories, largest first, with installers and large files unticked', async () => {
   const { phone, services } = await createTestApp();

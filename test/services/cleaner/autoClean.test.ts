@@ -9,7 +9,7 @@ import {
   APP_CACHE,
   getListedItems,
   selectPath,
-} from './cleanerFixtures';
+} from '../../support/cleanerFixtures';
 
 async function createAppWithCache(sizeMb: number, settings: Partial<Settings> = {}) {
   const app = await createTestApp({

@@ -10,7 +10,7 @@ import {
   getListedItems,
   JPEG_CONTENT,
   selectPath,
-} from './cleanerFixtures';
+} from '../../support/cleanerFixtures';
 
 /** The analysis has listed 30 MB of cache and a temporary file of 20 MB. */
 async function createAnalyzedApp() {

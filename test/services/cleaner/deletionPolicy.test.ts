@@ -8,7 +8,7 @@ import { createDeletionPolicy } from '../../../src/services/cleaner/createDeleti
 import type { FileEntry } from '../../../src/types/fileSystem';
 import { convertTextToBytes } from '../../../src/utils/encoding';
 import { DAY_MS, MEGABYTE, MINUTE_MS } from '../../../src/utils/units';
-import { APP_CACHE } from './cleanerFixtures';
+import { APP_CACHE } from '../../support/cleanerFixtures';
 
 const NOW_MS = Date.parse('2027-03-01T12:00:00Z');
 const SD_CARD_PATH = '/storage/1A2B-3C4D';

@@ -12,7 +12,7 @@ import {
   cleanItems,
   getListedItems,
   JPEG_CONTENT,
-} from './cleanerFixtures';
+} from '../../support/cleanerFixtures';
 import { createDiskSandbox } from './createDiskSandbox';
 
 // These lists are the oracle: they state what is protected independently of the deletion policy.

@@ -1,6 +1,12 @@
 import { DAY_MS } from '../../../src/utils/units';
 import { createTestApp } from '../../support/createTestApp';
-import { addFile, analyzeItems, APP_CACHE, getListedItems, selectPath } from './cleanerFixtures';
+import {
+  addFile,
+  analyzeItems,
+  APP_CACHE,
+  getListedItems,
+  selectPath,
+} from '../../support/cleanerFixtures';
 
 async function createAnalyzedApp(relativePath: string) {
   const app = await createTestApp();

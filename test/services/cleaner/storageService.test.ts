@@ -1,7 +1,7 @@
 import { buildInstallerContent } from '../../../dev/fakes/cleaner/createFakeStorageGateway';
 import { MEGABYTE } from '../../../src/utils/units';
 import { createTestApp } from '../../support/createTestApp';
-import { addFile } from './cleanerFixtures';
+import { addFile } from '../../support/cleanerFixtures';
 
 const PACKAGE_NAME = 'com.example.chess';
 

@@ -1,10 +1,10 @@
-import type { Content } from '../../../dev/fakes/content';
-import { STORAGE_PATH } from '../../../dev/fakes/createFakeFileSystem';
-import type { FakePhone } from '../../../dev/fakes/createFakePhone';
-import type { Services } from '../../../src/services/createServices';
-import type { CleanerItem, CleanResult } from '../../../src/types/cleaner';
-import { convertTextToBytes } from '../../../src/utils/encoding';
-import { DAY_MS, MEGABYTE } from '../../../src/utils/units';
+import type { Content } from '../../dev/fakes/content';
+import { STORAGE_PATH } from '../../dev/fakes/createFakeFileSystem';
+import type { FakePhone } from '../../dev/fakes/createFakePhone';
+import type { Services } from '../../src/services/createServices';
+import type { CleanerItem, CleanResult } from '../../src/types/cleaner';
+import { convertTextToBytes } from '../../src/utils/encoding';
+import { DAY_MS, MEGABYTE } from '../../src/utils/units';
 
 export const APP_CACHE = 'Android/media/com.example.clips/cache';
 export const JPEG_CONTENT = convertTextToBytes('ffd8ffe000104a464946', 'hex');
