@@ -54,7 +54,9 @@ export async function setUpWithFingerprint(preview: PreviewDriver) {
   await preview.runInPage(({ phone }) => phone.dialogs.queueChoice('Cancel'));
 }
 
+/** Creates a vault first, so that the lock screen offers it. */
 export async function restartQuillon(preview: PreviewDriver) {
+  await preview.runInPage(({ services }) => services.vault.setUpVault('maple tide 42'));
   await preview.runInPage(({ phone }) => phone.appProcess.killProcess());
   await preview.waitForText('appLock.quillonLocked');
 }

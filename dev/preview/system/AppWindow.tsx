@@ -1,7 +1,9 @@
 import { LAUNCHER_PACKAGE_NAME } from '../../fakes/createFakeDisplay';
 import { BROWSER_PACKAGE_NAME } from '../../fakes/webShield/createFakeBrowser';
+import { getSamplePackageName } from '../../sampleData/appSamples';
 import { usePreview } from '../usePreview';
 import { BrowserApp } from './BrowserApp';
+import { GalleryApp } from './GalleryApp';
 import { Launcher } from './Launcher';
 
 function StandInApp({ packageName }: { packageName: string }) {
@@ -23,6 +25,8 @@ export function AppWindow({ packageName }: { packageName: string }) {
       return <Launcher />;
     case BROWSER_PACKAGE_NAME:
       return <BrowserApp />;
+    case getSamplePackageName('Gallery'):
+      return <GalleryApp />;
     default:
       return <StandInApp packageName={packageName} />;
   }

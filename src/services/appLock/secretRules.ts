@@ -1,7 +1,7 @@
 import { string } from 'yup';
 import type { Secret } from '../../types/appLock';
 
-export const MIN_SECRET_LENGTH = 4;
+const MIN_SECRET_LENGTH = 4;
 export const MAX_PIN_LENGTH = 8;
 export const PATTERN_DOTS = [...'123456789'];
 export const PATTERN_COLUMN_COUNT = 3;

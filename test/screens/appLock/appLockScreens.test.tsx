@@ -14,6 +14,7 @@ import {
 import { enterPin, tapPattern } from '../../support/appLockUi';
 import { createTestApp, type TestApp } from '../../support/createTestApp';
 import { mountApp, pressButton, pressControl, runInApp } from '../../support/renderApp';
+import { PASSWORD } from '../../support/vault';
 
 async function openRoute<App extends TestApp>(
   app: App,
@@ -140,8 +141,9 @@ describe('lock settings', () => {
 });
 
 describe('Quillon’s own lock screen', () => {
-  async function startLockedQuillon() {
+  async function startLockedQuillon({ hasVault = false } = {}) {
     const app = await createLockedPhone();
+    if (hasVault) await app.services.vault.setUpVault(PASSWORD);
     await app.restartApp();
     await mountApp(app);
   }
@@ -158,6 +160,30 @@ describe('Quillon’s own lock screen', () => {
 
     expect(screen.getByText('Quillon is locked')).toBeVisible();
     expect(screen.queryAllByRole('tab', { includeHiddenElements: true })).toEqual([]);
+  });
+
+  it('leads to the vault and to nothing else', async () => {
+    await startLockedQuillon({ hasVault: true });
+
+    await pressButton('Open vault');
+
+    expect(await screen.findByLabelText('Vault password')).toBeVisible();
+    expect(screen.queryAllByRole('tab', { includeHiddenElements: true })).toEqual([]);
+  });
+
+  it('shows again when the user leaves the vault', async () => {
+    await startLockedQuillon({ hasVault: true });
+    await pressButton('Open vault');
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Quillon is locked')).toBeVisible();
+  });
+
+  it('does not offer a vault that is not set up', async () => {
+    await startLockedQuillon();
+
+    expect(screen.queryByRole('button', { name: 'Open vault' })).toBeNull();
   });
 
   it('returns to the screen that was open', async () => {
