@@ -89,6 +89,7 @@ const styles = StyleSheet.create({
     paddingLeft: 0,
     paddingRight: SPACING.sm,
     fontSize: 16,
+    outlineStyle: 'solid',
     outlineWidth: 0,
   },
   multiline: {
