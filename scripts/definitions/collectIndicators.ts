@@ -59,7 +59,8 @@ export function collectIndicators(inputPaths: string[], exclusionPaths: string[]
   function addEntry(entry: FeedEntry, report: FeedReport) {
     if (entry.kind === 'skipped') return recordSkip(report, entry.reason, entry.lineNumber);
     const { kind, value, classification, lineNumber } = entry;
-    const refusal = findRefusal(kind, value);
+    const indicator = { kind, value, ...classification };
+    const refusal = findRefusal(indicator);
     if (refusal) return recordSkip(report, refusal, lineNumber);
 
     const key = `${kind} ${value}`;
@@ -68,7 +69,7 @@ export function collectIndicators(inputPaths: string[], exclusionPaths: string[]
     else report.takenCounts[kind] += 1;
     const priority = CATEGORY_PRIORITIES[classification.category];
     if (!existing || priority > CATEGORY_PRIORITIES[existing.category]) {
-      indicators.set(key, { kind, value, ...classification });
+      indicators.set(key, indicator);
     }
   }
 

@@ -4,6 +4,7 @@ import type { Classification, ThreatCategory } from '../../../src/types/threats'
 export type SkipReason =
   | 'duplicate'
   | 'excluded domain'
+  | 'host of an institution'
   | 'host of an overt monitoring product'
   | 'invalid host'
   | 'private host'
@@ -53,7 +54,7 @@ export function* readContentLines({ text }: FeedFile) {
 /** Names a family as `Category.FamilyName`. Only overt monitoring has a low severity. */
 export function classifyFamily(category: ThreatCategory, familyName: string): Classification {
   const convertToPascalCase = (text: string) =>
-    (text.match(/[\p{L}\p{N}]+/gu) ?? [])
+    (text.normalize().match(/[\p{L}\p{N}]+/gu) ?? [])
       .map(word => word.charAt(0).toUpperCase() + word.slice(1))
       .join('');
   return {

@@ -19,6 +19,7 @@ function parseRows(file: FeedFile): CsvRow[] {
     return parse(file.text, {
       comment: '#',
       comment_no_infix: true,
+      delimiter: [',', ';', '\t'],
       info: true,
       skip_empty_lines: true,
       skip_records_with_empty_values: true,
@@ -41,7 +42,7 @@ export function* parseStalkerwareCsv(file: FeedFile): Generator<FeedEntry> {
   const hashIndex = columnNames.indexOf('sha256');
   const appIndex = columnNames.indexOf('app');
   if (hashIndex < 0) {
-    const problem = `expected a comma-separated header with SHA256, got ${quoteValue(header.record.join())}`;
+    const problem = `expected a header with SHA256, got ${quoteValue(header.record.join())}`;
     throw new MalformedFeedError(file, header.info.lines, problem);
   }
 

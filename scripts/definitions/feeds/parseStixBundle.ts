@@ -12,13 +12,18 @@ import {
 import { parseJson } from './parseJson';
 import { parseValue, tryParseValue, type RawValue } from './parseValue';
 
+const keywordSchema = string()
+  .trim()
+  .lowercase()
+  .matches(/^[a-z0-9-]+$/);
+
 const objectSchema = object({
-  type: string().required(),
+  type: keywordSchema.required(),
   id: string(),
   name: string(),
   malware_types: array(string().required()),
   pattern: string(),
-  pattern_type: string(),
+  pattern_type: keywordSchema,
   revoked: boolean(),
   valid_until: string(),
   source_ref: string(),
@@ -64,7 +69,7 @@ function readObjects(file: FeedFile) {
   return objects.map(item => {
     const lineNumber = findLineNumber(item);
     try {
-      return { ...objectSchema.validateSync(item, { strict: true }), lineNumber };
+      return { ...objectSchema.validateSync(item), lineNumber };
     } catch (error) {
       throw new MalformedFeedError(file, lineNumber, (error as Error).message);
     }
