@@ -6,6 +6,9 @@ import type { ServiceContext } from '../serviceContext';
 import { createDefinitionsInstaller, type StagedFile } from './createDefinitionsInstaller';
 import type { DefinitionsReader } from './openDefinitionsReader';
 
+const BUNDLED_TEMPORARY_NAME = 'bundled.tmp';
+const DOWNLOAD_TEMPORARY_NAME = 'download.tmp';
+
 type DefinitionsServiceDependencies = Pick<
   ServiceContext,
   'database' | 'databaseDriver' | 'definitionsStorage' | 'diagnostics'
@@ -46,7 +49,7 @@ export function createDefinitionsService(dependencies: DefinitionsServiceDepende
     const [installed] = await installer.listFiles();
     const bundled = await definitionsStorage.getBundledRelease();
     if (installed && installed.version >= bundled.version) return;
-    const file = { ...bundled, temporaryName: 'bundled.tmp' };
+    const file = { ...bundled, temporaryName: BUNDLED_TEMPORARY_NAME };
     await installer.stageFile(file, definitionsStorage.copyBundledFile, activateFile);
   }
 
@@ -97,16 +100,20 @@ export function createDefinitionsService(dependencies: DefinitionsServiceDepende
     pendingRecheck,
     subscribeToUpgrades: upgrades.subscribe,
 
-    /** Finds damage that no query has met, and retries a failed install of the bundled file. */
+    /**
+     * Deletes a partial download and damage that no query has met, and retries a failed install
+     * of the bundled file. It must not overlap `installRelease`.
+     */
     repairInstallation: () =>
       runExclusive(async () => {
+        await definitionsStorage.deleteFile(DOWNLOAD_TEMPORARY_NAME);
         await deleteDamagedFiles();
         await installBundledFileIfNewer();
       }),
 
     /** `release` must be newer than the current definitions, which serve until it is installed. */
     async installRelease(release: DefinitionsRelease, writeFile: (name: string) => Promise<void>) {
-      const file = { ...release, temporaryName: 'download.tmp' };
+      const file = { ...release, temporaryName: DOWNLOAD_TEMPORARY_NAME };
       await installer.stageFile(file, writeFile, () => runExclusive(() => activateFile(file)));
     },
   };
