@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useLocale } from '../../hooks/useLocale';
 import { useScanLauncher } from '../../hooks/useScanLauncher';
 import { useServices } from '../../hooks/useServices';
+import { useServiceState } from '../../hooks/useServiceState';
 import type { LaunchRequest } from '../../types/launch';
 import type { NotificationTarget } from '../../types/notifications';
 import { showToast } from '../common/Toast';
@@ -15,12 +16,14 @@ const TARGET_ROUTES = {
   cleaner: 'Cleaner',
 } as const;
 
-/** Acts on notification presses and shares. It mounts with the navigator, behind both gates. */
+/** Acts on notification presses and shares. They wait for onboarding and for Quillon's lock. */
 export function LaunchRequestHandler() {
   const { t } = useLocale();
-  const { changes, launch } = useServices();
+  const { changes, launch, mainActivity, quillonLock } = useServices();
   const { scanDocuments } = useScanLauncher();
   const navigation = useNavigation();
+  const isLocked = useServiceState(quillonLock.isLocked);
+  const isVisible = useServiceState(mainActivity.isVisible);
 
   function openTarget(target: NotificationTarget) {
     switch (target.screen) {
@@ -49,11 +52,13 @@ export function LaunchRequestHandler() {
   const handleWaitingRequests = useEffectEvent(() => launch.takeRequests().forEach(handleRequest));
 
   useEffect(() => {
+    // A relock leaves the navigator mounted, and is decided only when the Activity is visible again.
+    if (isLocked || !isVisible) return;
     handleWaitingRequests();
     return changes.subscribe(topic => {
       if (topic === 'launchRequest') handleWaitingRequests();
     });
-  }, [changes]);
+  }, [changes, isLocked, isVisible]);
 
   return null;
 }

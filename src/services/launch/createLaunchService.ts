@@ -7,7 +7,7 @@ import { parseNotificationTarget, parseSharedContent } from './parseLaunchEvents
 
 const MAX_POST_ID_COUNT = 50;
 
-/** Holds notification presses and shares until the navigator is mounted, past the lock and onboarding. */
+/** Holds notification presses and shares until LaunchRequestHandler can act on them. */
 export function createLaunchService({
   changes,
   database,

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import type { NotificationTarget } from '../../../src/types/notifications';
+import { createLockedPhone, PIN } from '../../support/appLockFixtures';
+import { enterPin } from '../../support/appLockUi';
 import { createTestApp } from '../../support/createTestApp';
 import { downloadEicar } from '../../support/realtimeFixtures';
 import {
@@ -88,6 +90,19 @@ describe('launch requests', () => {
 
     expect(await screen.findByText('invoice.com')).toBeOnTheScreen();
     expect(await services.scan.listScanRuns()).toMatchObject([{ type: 'file', itemsChecked: 2 }]);
+  });
+
+  it('holds a request while Quillon is relocked', async () => {
+    const app = await createLockedPhone();
+    const navigationRef = await mountApp(app);
+    await runInApp(() => app.turnScreenOffAndOn());
+
+    await runInApp(() => app.phone.launchIntents.shareText('example.com'));
+    const lockedRouteName = navigationRef.getCurrentRoute()?.name;
+    await enterPin(PIN);
+
+    expect(lockedRouteName).toBe('Home');
+    expect(navigationRef.getCurrentRoute()?.name).toBe('LinkCheck');
   });
 
   it('passes shared text to the link check', async () => {
