@@ -1,10 +1,12 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLayout } from '../../hooks/useLayout';
 import { useLocale } from '../../hooks/useLocale';
 import { usePermission } from '../../hooks/usePermission';
 import { useServices } from '../../hooks/useServices';
+import { SPACING } from '../../theme/metrics';
 import { ONBOARDING_PERMISSIONS, type OnboardingPermission } from '../../types/onboarding';
 import { Button } from '../common/Button';
 import { HeroScreen } from '../common/HeroScreen';
@@ -78,7 +80,6 @@ export function PermissionStep({ kind, onNext, onBack }: PermissionStepProps) {
       title={t('onboarding.step', { number, total })}
       leadingAction={{ icon: 'arrow-back', label: t('common.back'), onPress: onBack }}
       hero={<PermissionHero kind={kind} fraction={number / total} />}
-      footer={isGranted ? <Button label={t('common.continue')} onPress={onNext} /> : requestButtons}
     >
       {isGranted && <Notice tone="success" icon="check-circle" message={t('onboarding.granted')} />}
       {isDenied && !isGranted && <Notice tone="warning" message={t('onboarding.denied')} />}
@@ -87,6 +88,10 @@ export function PermissionStep({ kind, onNext, onBack }: PermissionStepProps) {
           <PermissionReasonRow key={reason.name} {...reason} />
         ))}
       </RowGroup>
+      {/* Not a fixed footer: on a small screen, that would allow consent to an unseen disclosure. */}
+      <View style={{ marginTop: 'auto', gap: SPACING.xs }}>
+        {isGranted ? <Button label={t('common.continue')} onPress={onNext} /> : requestButtons}
+      </View>
     </HeroScreen>
   );
 }

@@ -5,6 +5,7 @@ import { Notice } from '../../components/common/Notice';
 import { Row } from '../../components/common/Row';
 import { RowGroup } from '../../components/common/RowGroup';
 import { ShieldMark } from '../../components/common/ShieldMark';
+import { StatusRing } from '../../components/common/StatusRing';
 import { FeedCredits } from '../../components/definitions/FeedCredits';
 import { useLocale } from '../../hooks/useLocale';
 import { useServices } from '../../hooks/useServices';
@@ -26,7 +27,9 @@ export function AboutScreen() {
       title={t('settings.about.title')}
       hero={
         <>
-          <ShieldMark symbol="logo" size={72} />
+          <StatusRing tone="progress" size={128}>
+            <ShieldMark symbol="logo" size={52} />
+          </StatusRing>
           <HeroStatus
             title="Quillon"
             subtitle={t('settings.about.version', { version, buildNumber })}
