@@ -61,8 +61,6 @@ export function createFakeBackgroundGateway(
       state.notificationTitle = title;
     },
 
-    isServiceRunning: async () => isRunning,
-
     /** A fake sends a monitor's events only while this is true. */
     isMonitorRunning: (name: MonitorName) => runningMonitors.has(name),
     subscribeToMonitorStart: monitorStarts.subscribe,

@@ -17,7 +17,6 @@ export interface BackgroundGateway {
   setMonitorEnabled(name: MonitorName, isEnabled: boolean): Promise<boolean>;
   /** Stores the texts of the service's notification, which Android cannot translate to the app's language. */
   setNotificationTexts(channelName: string, title: string): Promise<void>;
-  isServiceRunning(): Promise<boolean>;
 }
 
 /** What one feature does with no screen mounted. A failure in one worker does not affect another. */

@@ -5,7 +5,6 @@ export interface Spec extends TurboModule {
   endTask(taskId: number): Promise<void>;
   setMonitorEnabled(name: string, isEnabled: boolean): Promise<boolean>;
   setNotificationTexts(channelName: string, title: string): Promise<void>;
-  isServiceRunning(): Promise<boolean>;
 }
 
 export default TurboModuleRegistry.getEnforcing<Spec>('QuillonBackground');

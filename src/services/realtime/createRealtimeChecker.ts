@@ -1,6 +1,5 @@
 import type { KnownItem } from '../../types/realtime';
 import { createMutex } from '../../utils/concurrency';
-import type { ThreatNotifier } from '../notifications/createThreatNotifier';
 import type { ServiceContext } from '../serviceContext';
 import {
   createChangeDetector,
@@ -27,9 +26,8 @@ interface RealtimeCheckerDependencies
       | 'permissions'
       | 'runBackgroundTask'
       | 'scan'
-    > {
-  threatNotifier: ThreatNotifier;
-}
+      | 'threatNotifier'
+    > {}
 
 function getVersionKey({ target, version }: ObservedItem): string {
   return `${version} ${target}`;

@@ -1,14 +1,12 @@
 import type { BackgroundWorker } from '../../types/background';
 import { createLaunchService } from '../launch/createLaunchService';
-import { createThreatNotifier } from '../notifications/createThreatNotifier';
 import { createScanScheduler } from '../schedule/createScanScheduler';
 import type { ServiceContext } from '../serviceContext';
 import { createRealtimeService } from './createRealtimeService';
 
 export function createRealtimeFeature(context: ServiceContext) {
-  const threatNotifier = createThreatNotifier(context);
-  const realtime = createRealtimeService(context, threatNotifier);
-  const scanScheduler = createScanScheduler({ ...context, threatNotifier });
+  const realtime = createRealtimeService(context);
+  const scanScheduler = createScanScheduler(context);
   const launch = createLaunchService(context);
 
   const worker: BackgroundWorker = {

@@ -1,15 +1,14 @@
 import { createKnownItemRepository } from '../../db/knownItemRepository';
 import type { DeviceEventHandlers } from '../../types/deviceEvents';
 import type { RealtimeStatus } from '../../types/realtime';
-import type { ThreatNotifier } from '../notifications/createThreatNotifier';
 import type { ServiceContext } from '../serviceContext';
 import { createRealtimeChecker } from './createRealtimeChecker';
 
 /** Keeps the package and Downloads monitors in line with the settings, and handles their events. */
-export function createRealtimeService(context: ServiceContext, threatNotifier: ThreatNotifier) {
+export function createRealtimeService(context: ServiceContext) {
   const { backgroundGateway, changes, database, diagnostics, permissions, settings } = context;
   const knownItemRepository = createKnownItemRepository(database);
-  const checker = createRealtimeChecker({ ...context, knownItemRepository, threatNotifier });
+  const checker = createRealtimeChecker({ ...context, knownItemRepository });
   let isStartRefused = false;
 
   /** No checksum may leave the device before onboarding has disclosed it. */

@@ -2,7 +2,6 @@ import type { ScanRun } from '../../types/scan';
 import type { LocalDate } from '../../types/timeZone';
 import { addCalendarDays } from '../../utils/localTime';
 import { SECOND_MS } from '../../utils/units';
-import type { ThreatNotifier } from '../notifications/createThreatNotifier';
 import type { ServiceContext } from '../serviceContext';
 import { createScheduleCursor, type ScheduleCursorDependencies } from './createScheduleCursor';
 import { findLatestOccurrence, getPeriodDayCount } from './scanOccurrences';
@@ -17,9 +16,7 @@ export type NextScan =
 interface ScanSchedulerDependencies
   extends
     ScheduleCursorDependencies,
-    Pick<ServiceContext, 'changes' | 'diagnostics' | 'i18n' | 'notifications'> {
-  threatNotifier: ThreatNotifier;
-}
+    Pick<ServiceContext, 'changes' | 'diagnostics' | 'i18n' | 'notifications' | 'threatNotifier'> {}
 
 /** Runs one scan for however many occurrences of the schedule have passed. */
 export function createScanScheduler(dependencies: ScanSchedulerDependencies) {
