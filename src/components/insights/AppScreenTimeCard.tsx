@@ -4,6 +4,7 @@ import { getLimitMs } from '../../services/insights/goalRules';
 import { TODAY } from '../../services/insights/usageDates';
 import { SIZE } from '../../theme/metrics';
 import { AppIcon } from '../common/AppIcon';
+import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { FigureStrip } from '../common/FigureStrip';
 import { ChartHeadline } from './ChartHeadline';
@@ -32,6 +33,11 @@ export function AppScreenTimeCard({ report }: { report: AppUsageReport }) {
           limitMs={goal ? getLimitMs(goal) : undefined}
           onSelect={setDayIndex}
         />
+        {goal && (
+          <AppText variant="caption" color="textMuted" isCentered>
+            {t('insights.goals.chartLegend', { limit: formatScreenTime(getLimitMs(goal)) })}
+          </AppText>
+        )}
       </Card>
       <FigureStrip
         figures={[

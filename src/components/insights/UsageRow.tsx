@@ -32,11 +32,14 @@ export function UsageRow({ packageName, value, segments, ...rowProps }: UsageRow
       tone="neutral"
       hasChevron={false}
       trailing={
-        <AppText variant={isNarrow ? 'action' : 'rowTitle'} style={styles.value}>
-          {value}
-        </AppText>
+        !isNarrow && (
+          <AppText variant="rowTitle" style={styles.value}>
+            {value}
+          </AppText>
+        )
       }
     >
+      {isNarrow && <AppText variant="action">{value}</AppText>}
       <View style={styles.bar}>
         <ProgressBar
           segments={segments.map(({ fraction, tone }) => ({ fraction, color: toneAccents[tone] }))}
@@ -47,7 +50,7 @@ export function UsageRow({ packageName, value, segments, ...rowProps }: UsageRow
 }
 
 const styles = StyleSheet.create({
-  // A fixed width gives the bars of all rows the same scale.
-  value: { width: 88, textAlign: 'right' },
+  // A common width gives the bars of all rows the same scale.
+  value: { minWidth: 88, textAlign: 'right' },
   bar: { marginTop: 6 },
 });

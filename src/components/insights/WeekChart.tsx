@@ -23,7 +23,15 @@ interface WeekChartProps {
   onSelect(dayIndex: number | null): void;
 }
 
-function Bar({ fraction, color }: { fraction: number; color: string }) {
+function Bar({
+  fraction,
+  color,
+  isDimmed,
+}: {
+  fraction: number;
+  color: string;
+  isDimmed: boolean;
+}) {
   const height = Math.max(useAnimatedNumber(fraction) * MAX_BAR_HEIGHT, MIN_BAR_HEIGHT);
   return (
     <Svg width="100%" height={PLOT_HEIGHT} aria-hidden>
@@ -34,6 +42,7 @@ function Bar({ fraction, color }: { fraction: number; color: string }) {
         height={height}
         rx={Math.min(8, height / 2)}
         fill={color}
+        fillOpacity={isDimmed ? 0.35 : 1}
       />
     </Svg>
   );
@@ -42,7 +51,7 @@ function Bar({ fraction, color }: { fraction: number; color: string }) {
 /** One bar a day. A tap selects a day, and a second tap returns to the whole week. */
 export function WeekChart({ days, today, selectedIndex, limitMs, onSelect }: WeekChartProps) {
   const { t, formatDay, formatLocalDate, formatScreenTime } = useUsageText();
-  const { colors, toneAccents, toneBackgrounds } = useTheme();
+  const { colors, toneAccents } = useTheme();
   const maxMs = Math.max(...days.map(day => day.foregroundMs), limitMs ?? 1);
   const limitY = PLOT_HEIGHT - ((limitMs ?? 0) / maxMs) * MAX_BAR_HEIGHT;
 
@@ -50,7 +59,6 @@ export function WeekChart({ days, today, selectedIndex, limitMs, onSelect }: Wee
     <View role="radiogroup" aria-label={t('insights.screenTime.chart')} style={styles.chart}>
       {days.map(({ date, foregroundMs }, dayIndex) => {
         const isSelected = dayIndex === selectedIndex;
-        const barColors = isSelected || selectedIndex === null ? toneAccents : toneBackgrounds;
         return (
           <Touchable
             key={dayIndex}
@@ -62,7 +70,8 @@ export function WeekChart({ days, today, selectedIndex, limitMs, onSelect }: Wee
           >
             <Bar
               fraction={foregroundMs / maxMs}
-              color={barColors[foregroundMs > (limitMs ?? Infinity) ? 'warning' : 'info']}
+              isDimmed={selectedIndex !== null && !isSelected}
+              color={toneAccents[foregroundMs > (limitMs ?? Infinity) ? 'warning' : 'info']}
             />
             <AppText
               variant="label"

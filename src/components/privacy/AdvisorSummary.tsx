@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useLayout } from '../../hooks/useLayout';
 import { useLocale } from '../../hooks/useLocale';
 import { privacyReportStore } from '../../stores/privacyStores';
 import type { PrivacyFinding } from '../../types/privacy';
@@ -13,30 +14,29 @@ import { NoOpenFindings } from './NoOpenFindings';
 import { UncheckedRules } from './UncheckedRules';
 import { useFindingActions } from './useFindingActions';
 
-const MAX_CARD_COUNT = 3;
-
 /** Keeps only the most urgent finding of each app, so that one app cannot fill the summary. */
-function selectTopFindings(findings: PrivacyFinding[]): PrivacyFinding[] {
+function selectTopFindings(findings: PrivacyFinding[], maxCount: number): PrivacyFinding[] {
   const isFirstOfApp = (finding: PrivacyFinding) =>
     findings.find(other => other.packageName === finding.packageName) === finding;
   return findings
     .filter(finding => finding.packageName === null || isFirstOfApp(finding))
-    .slice(0, MAX_CARD_COUNT);
+    .slice(0, maxCount);
 }
 
 export function AdvisorSummary() {
   const { t } = useLocale();
   const navigation = useNavigation();
+  const maxCardCount = useLayout().isWide ? 6 : 3;
   const reportState = useAppStore(privacyReportStore);
   const findings = reportState.data?.findings ?? [];
   const openFindings = findings.filter(finding => finding.status === 'open');
   const actions = useFindingActions(findings);
 
   return (
-    <StoreContent state={reportState} skeleton={<Skeleton rowCount={MAX_CARD_COUNT} />}>
+    <StoreContent state={reportState} skeleton={<Skeleton rowCount={maxCardCount} />}>
       {report => (
         <>
-          {selectTopFindings(openFindings).map(finding => (
+          {selectTopFindings(openFindings, maxCardCount).map(finding => (
             <FindingCard key={finding.id} finding={finding} actions={actions} />
           ))}
           <UncheckedRules rules={report.uncheckedRules} onRetry={reportState.reloadData} />

@@ -4,7 +4,7 @@ import { AlertCard } from '../common/AlertCard';
 import { Card } from '../common/Card';
 import { Row } from '../common/Row';
 import { FindingIcon } from './FindingIcon';
-import { getFindingTitle, getFindingTone } from './privacyPresentation';
+import { getFindingTitle, getFindingTone, getRuleTitle } from './privacyPresentation';
 import type { FindingActions } from './useFindingActions';
 
 export function FindingCard({
@@ -41,14 +41,15 @@ export function FindingCard({
 
   if (resolvedAt === null)
     return <AlertCard {...rowProps} {...getAction()} tone={tone} subtitle={finding.message} />;
+
+  const resolution = t('privacy.advisor.resolvedOn', { date: formatDate(resolvedAt) });
   return (
     <Card stripeTone={tone}>
       <Row
         {...rowProps}
-        subtitle={t('privacy.advisor.resolvedOn', {
-          checkName: t(`privacy.rules.${kind}.checkName`),
-          date: formatDate(resolvedAt),
-        })}
+        subtitle={
+          finding.appLabel === null ? resolution : `${getRuleTitle(finding, t)} · ${resolution}`
+        }
       />
     </Card>
   );

@@ -10,7 +10,7 @@ import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { Sheet } from '../common/Sheet';
 import { FindingIcon } from './FindingIcon';
-import { getFindingTitle, getFindingTone } from './privacyPresentation';
+import { getFindingTitle, getFindingTone, getRuleTitle } from './privacyPresentation';
 import { SheetHeading } from './SheetHeading';
 import type { FindingActions } from './useFindingActions';
 
@@ -86,7 +86,7 @@ export function FindingSheet({ actions }: { actions: FindingActions }) {
       <SheetHeading
         icon={<FindingIcon finding={finding} />}
         title={title}
-        caption={finding.appLabel && t(`privacy.rules.${kind}.title`)}
+        caption={finding.appLabel && getRuleTitle(finding, t)}
         badge={<Badge label={badgeLabel} tone={getFindingTone(finding)} />}
       />
       {status === 'resolved' ? (

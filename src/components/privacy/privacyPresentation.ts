@@ -52,6 +52,11 @@ export function getFindingTone({ kind, status }: PrivacyFinding): Tone {
   return status === 'resolved' ? 'success' : 'neutral';
 }
 
-export function getFindingTitle({ appLabel, kind }: PrivacyFinding, t: TFunction): string {
-  return appLabel ?? t(`privacy.rules.${kind}.title`);
+/** A title such as "USB debugging is on" is no longer true of a resolved finding. */
+export function getRuleTitle({ kind, status }: PrivacyFinding, t: TFunction): string {
+  return t(`privacy.rules.${kind}.${status === 'resolved' ? 'checkName' : 'title'}`);
+}
+
+export function getFindingTitle(finding: PrivacyFinding, t: TFunction): string {
+  return finding.appLabel ?? getRuleTitle(finding, t);
 }

@@ -49,11 +49,15 @@ async function readDayTraffic(
   );
 }
 
-async function saveSourceLabels(
-  { appInventory, usageHistoryRepository }: DataUsagePullDependencies,
+/** A source with stored traffic already has its label. */
+async function saveNewSourceLabels(
+  { appInventory, dataUsageRepository, usageHistoryRepository }: DataUsagePullDependencies,
   days: DayTraffic[],
+  lastDate: LocalDate,
 ) {
   const sourceIds = new Set(days.flatMap(day => [...day.bytesBySource.keys()]));
+  for (const { sourceId } of await dataUsageRepository.listSourceTotals(lastDate, lastDate))
+    sourceIds.delete(sourceId);
   const sourceLabels = await Promise.all(
     [...sourceIds].map(async sourceId => {
       const apps = await findInstalledApps(appInventory, listSourcePackageNames(sourceId));
@@ -83,6 +87,6 @@ export async function pullDataUsage(dependencies: DataUsagePullDependencies) {
     cursor = day;
     day = { date: nextDate, startMs: endMs };
   }
-  await saveSourceLabels(dependencies, days);
+  await saveNewSourceLabels(dependencies, days, cursor.date);
   await dataUsageRepository.replaceTraffic(days, cursor);
 }
