@@ -2,7 +2,7 @@ import type { DayScreenTime, UsagePeriod } from '../../types/insights';
 import type { LocalDate } from '../../types/timeZone';
 import { addCalendarDays } from '../../utils/localTime';
 
-export const DAYS_PER_WEEK = 7;
+const DAYS_PER_WEEK = 7;
 
 export const CURRENT_WEEK: UsagePeriod = { weekIndex: 0, dayIndex: null };
 export const TODAY: UsagePeriod = { weekIndex: 0, dayIndex: DAYS_PER_WEEK - 1 };

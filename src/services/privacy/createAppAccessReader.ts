@@ -11,7 +11,7 @@ export interface InspectedApp extends InstalledApp {
   capabilities: Capability[];
 }
 
-export interface UsageHistory {
+interface UsageHistory {
   /** Android knows nothing about use before this instant. */
   recordedSinceMs: number;
   lastUsedAtMsByPackage: Map<string, number>;
