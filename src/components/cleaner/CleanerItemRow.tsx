@@ -8,7 +8,6 @@ import { installerStatusStore } from '../../stores/cleanerStores';
 import type { CleanerItem } from '../../types/cleaner';
 import { getExtension, getFileName } from '../../utils/paths';
 import { AppIcon } from '../common/AppIcon';
-import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ChoiceRow } from '../common/ChoiceRow';
 import { Row, type RowProps } from '../common/Row';
