@@ -9,7 +9,7 @@ import { DAY_MS, MEGABYTE } from '../../src/utils/units';
 export const APP_CACHE = 'Android/media/com.example.clips/cache';
 export const JPEG_CONTENT = convertTextToBytes('ffd8ffe000104a464946', 'hex');
 
-export interface FileOptions {
+interface FileOptions {
   content?: Content;
   sizeMb?: number;
   ageMs?: number;

@@ -7,7 +7,7 @@ import { sumItemBytes } from './selection';
 const ANALYSIS_PERIOD_MS = DAY_MS;
 const AUTO_CLEAN_PERIOD_MS = 7 * DAY_MS;
 
-export interface AutoCleanDependencies extends Pick<
+interface AutoCleanDependencies extends Pick<
   ServiceContext,
   'clock' | 'formatters' | 'i18n' | 'notifications' | 'permissions' | 'settings'
 > {

@@ -7,7 +7,7 @@ import { analyzeStorage, type AnalysisOptions } from './analyzeStorage';
 import { deleteItems, type DeletionOptions } from './deleteItems';
 import { isJunk, listCategories, sumItemBytes } from './selection';
 
-export interface CleanRunnerDependencies extends Pick<
+interface CleanRunnerDependencies extends Pick<
   ServiceContext,
   | 'clock'
   | 'crypto'

@@ -1,11 +1,11 @@
 import type { CleanerRepository } from '../../db/cleanerRepository';
 import type { CleanerActivity, CleanerItem, StorageAnalysis } from '../../types/cleaner';
 import { raceWithSignal } from '../../utils/cancellation';
-import { MINUTE_MS } from '../../utils/units';
+import { HOUR_MS, MINUTE_MS } from '../../utils/units';
 import type { ServiceContext } from '../serviceContext';
 import { omitPaths, type CleanRunner } from './createCleanRunner';
 import {
-  carryOverSelection,
+  mergeSelection,
   getDefaultSelection,
   isSelected,
   updateSelection,
@@ -15,8 +15,10 @@ import {
 const PROGRESS_INTERVAL_MS = 100;
 /** Opening a screen reuses an analysis, or shows the result of a clean, for this long. */
 const MAX_RESULT_AGE_MS = 5 * MINUTE_MS;
+/** A later analysis starts from the defaults, so that a forgotten tick deletes no large file. */
+const MAX_SELECTION_AGE_MS = HOUR_MS;
 
-export interface CleanerServiceDependencies extends Pick<
+interface CleanerServiceDependencies extends Pick<
   ServiceContext,
   'changes' | 'clock' | 'diagnostics' | 'permissions'
 > {
@@ -29,11 +31,13 @@ export function createCleanerService(dependencies: CleanerServiceDependencies) {
   const { changes, clock, diagnostics, permissions, cleanerRepository, cleanRunner } = dependencies;
   let activity: CleanerActivity = { state: 'idle' };
   let activityChangedAtMs = 0;
+  let selectionChangedAtMs = 0;
   let analysis: StorageAnalysis | null = null;
   let controller = new AbortController();
 
   const isBusy = () => activity.state === 'analyzing' || activity.state === 'cleaning';
-  const getActivityAgeMs = () => Math.abs(clock.getNow().getTime() - activityChangedAtMs);
+  const getAgeMs = (timeMs: number) => Math.abs(clock.getNow().getTime() - timeMs);
+  const getActivityAgeMs = () => getAgeMs(activityChangedAtMs);
 
   function setActivity(nextActivity: CleanerActivity) {
     activity = nextActivity;
@@ -74,8 +78,10 @@ export function createCleanerService(dependencies: CleanerServiceDependencies) {
       const onProgress = (fileCount: number) => reportProgress({ state: 'analyzing', fileCount });
       const result = await raceWithSignal(cleanRunner.runAnalysis({ signal, onProgress }), signal);
       const excludedPaths = new Set(await cleanerRepository.listExcludedPaths());
+      const isSelectionRecent = getAgeMs(selectionChangedAtMs) < MAX_SELECTION_AGE_MS;
+      const previousItems = analysis && isSelectionRecent ? analysis.items : [];
       const items = updateSelection(
-        carryOverSelection(result.items, analysis?.items ?? []),
+        mergeSelection(result.items, previousItems),
         item => excludedPaths.has(item.entry.path),
         false,
       );
@@ -88,6 +94,7 @@ export function createCleanerService(dependencies: CleanerServiceDependencies) {
   async function selectItems(isTarget: (item: CleanerItem) => boolean, shouldSelect: boolean) {
     if (analysis === null || activity.state !== 'ready') return;
     const items = updateSelection(analysis.items, isTarget, shouldSelect);
+    selectionChangedAtMs = clock.getNow().getTime();
     setAnalysis({ ...analysis, items });
     const excludedPaths = await cleanerRepository.listExcludedPaths();
     const selectedPaths = new Set(analysis.items.filter(isSelected).map(item => item.entry.path));
@@ -113,7 +120,7 @@ export function createCleanerService(dependencies: CleanerServiceDependencies) {
       if (!hasResult || getActivityAgeMs() >= MAX_RESULT_AGE_MS) await runAnalysis();
     },
 
-    /** Applies to this session only. */
+    /** The choice is not stored, and auto-clean ignores it. */
     selectCategory: (category: BulkCategory, shouldSelect: boolean) =>
       selectItems(item => item.category === category, shouldSelect),
 

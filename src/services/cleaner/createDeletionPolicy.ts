@@ -42,7 +42,7 @@ export function findCandidateCategory(
   return entry.sizeBytes >= MIN_LARGE_FILE_BYTES ? 'largeFiles' : null;
 }
 
-export type DeletionVerdict =
+type DeletionVerdict =
   | { verdict: 'deletable'; category: CleanCategory }
   /** A photo, document or media file, or a file that could be one. */
   | { verdict: 'userContent' }
@@ -54,7 +54,7 @@ export function createDeletionPolicy(
   layout: StorageLayout,
   nowMs: number,
 ) {
-  function isOldEnough({ modifiedAtMs }: FileEntry, category: CleanCategory): boolean {
+  function hasMinimumAge({ modifiedAtMs }: FileEntry, category: CleanCategory): boolean {
     // readDirectory reports a time of 0 for an entry that it could not examine.
     return modifiedAtMs > 0 && nowMs - modifiedAtMs >= MIN_AGE_MS[category];
   }
@@ -93,7 +93,7 @@ export function createDeletionPolicy(
   return async function decideDeletion(entry: FileEntry): Promise<DeletionVerdict> {
     const parentKind = getDirectoryKind(getParentPath(entry.path), layout);
     const category = findCandidateCategory(entry, parentKind);
-    if (category === null || isReserved(entry) || !isOldEnough(entry, category))
+    if (category === null || isReserved(entry) || !hasMinimumAge(entry, category))
       return { verdict: 'notJunk' };
     if (entry.kind === 'file' && (await isUserContent(entry, parentKind, category)))
       return { verdict: 'userContent' };

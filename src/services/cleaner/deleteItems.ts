@@ -34,7 +34,9 @@ export async function deleteItems(
       ancestorPaths.push(ancestorPath);
       ancestorPath = getParentPath(ancestorPath);
     }
-    const ancestors = await Promise.all(ancestorPaths.map(each => fileSystem.getEntry(each)));
+    const ancestors = await Promise.all(
+      ancestorPaths.map(parentPath => fileSystem.getEntry(parentPath)),
+    );
     return ancestors.some(ancestor => ancestor?.kind !== 'directory');
   }
 

@@ -51,7 +51,7 @@ export function updateSelection(
 }
 
 /** Applies the user's choices to a new analysis. A tick does not carry over to a changed file. */
-export function carryOverSelection(items: CleanerItem[], previousItems: CleanerItem[]) {
+export function mergeSelection(items: CleanerItem[], previousItems: CleanerItem[]) {
   const previousByPath = new Map(previousItems.map(item => [item.entry.path, item]));
   const selectedCategories = listCategories(previousItems.filter(isSelected));
   const clearedCategories = listCategories(previousItems).filter(

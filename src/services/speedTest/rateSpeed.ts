@@ -1,6 +1,6 @@
 import type { SpeedTest } from '../../types/speedTest';
 
-export type SpeedRating = 'veryFast' | 'fast' | 'moderate' | 'slow';
+type SpeedRating = 'veryFast' | 'fast' | 'moderate' | 'slow';
 
 /** Names the most demanding everyday use that a connection supports. */
 export function rateSpeed({

@@ -34,21 +34,21 @@ const FILE_STEMS = ['IMG', 'a#b?c', '-rf *', 'line\nbreak', "it's", '\u202egpj',
 const PROTECTED_SUFFIXES = ['.jpg', '.JPG', '.Mp4', '.pdf', '.opus', '.heic.tmp', '.iso.part'];
 const OTHER_SUFFIXES = ['', '.tmp', '.TMP', '.temp', '.apk', '.bin'];
 
-const pickMostly = (common: string[], rare: string[]) =>
+const createWeightedArbitrary = (commonValues: string[], rareValues: string[]) =>
   fc.oneof(
-    { arbitrary: fc.constantFrom(...common), weight: 3 },
-    { arbitrary: fc.constantFrom(...rare), weight: 1 },
+    { arbitrary: fc.constantFrom(...commonValues), weight: 3 },
+    { arbitrary: fc.constantFrom(...rareValues), weight: 1 },
   );
-const rarelyTrue = fc.constantFrom(false, false, false, false, true);
+const weightedBooleanArbitrary = fc.constantFrom(false, false, false, false, true);
 
 const nodeArbitrary = fc.record({
   kind: fc.constantFrom('file', 'file', 'file', 'file', 'directory', 'link'),
-  directory: pickMostly(OTHER_DIRECTORIES, PROTECTED_DIRECTORIES),
+  directory: createWeightedArbitrary(OTHER_DIRECTORIES, PROTECTED_DIRECTORIES),
   subdirectories: fc.array(fc.constantFrom(...SUBDIRECTORIES), { maxLength: 2 }),
   stem: fc.constantFrom(...FILE_STEMS),
-  suffix: pickMostly(OTHER_SUFFIXES, PROTECTED_SUFFIXES),
-  hasPhotoContent: rarelyTrue,
-  isLarge: rarelyTrue,
+  suffix: createWeightedArbitrary(OTHER_SUFFIXES, PROTECTED_SUFFIXES),
+  hasPhotoContent: weightedBooleanArbitrary,
+  isLarge: weightedBooleanArbitrary,
 });
 const mutationArbitrary = fc.record({
   kind: fc.constantFrom('addPhoto', 'addJunk', 'replaceWithPhoto', 'linkParent'),
@@ -65,16 +65,16 @@ type ValueOf<Arbitrary> = Arbitrary extends fc.Arbitrary<infer Value> ? Value : 
 /** Holds each file open, so that its link count shows a deletion through any path. */
 function createTrackedTree() {
   const sandbox = createDiskSandbox();
-  const files: { path: string; descriptor: number; mustSurvive: boolean }[] = [];
+  const files: { path: string; descriptor: number; isProtected: boolean }[] = [];
 
-  function addFile(path: string, content: string | Uint8Array, mustSurvive: boolean) {
+  function addFile(path: string, content: string | Uint8Array, isProtected: boolean) {
     const descriptor = fs.openSync(path, 'wx');
     fs.writeFileSync(descriptor, content);
-    files.push({ path, descriptor, mustSurvive });
+    files.push({ path, descriptor, isProtected });
   }
 
   function protectPaths(isMatch: (path: string) => boolean) {
-    for (const file of files) file.mustSurvive ||= isMatch(file.path);
+    for (const file of files) file.isProtected ||= isMatch(file.path);
   }
 
   function addNode(node: ValueOf<typeof nodeArbitrary>, index: number) {
@@ -167,7 +167,7 @@ it('deletes no protected or unticked file, and reports exactly the bytes removed
         const { bytesFreed } = await runScenario(tree, scenario);
 
         const deletedFiles = tree.listDeletedFiles();
-        expect(deletedFiles.filter(file => file.mustSurvive).map(file => file.path)).toEqual([]);
+        expect(deletedFiles.filter(file => file.isProtected).map(file => file.path)).toEqual([]);
         expect(bytesFreed).toBe(sumBy(deletedFiles, file => file.stats.size));
         deletedCount += deletedFiles.length;
       } finally {

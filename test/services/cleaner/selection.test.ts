@@ -1,4 +1,4 @@
-import { DAY_MS } from '../../../src/utils/units';
+import { DAY_MS, HOUR_MS } from '../../../src/utils/units';
 import { createTestApp } from '../../support/createTestApp';
 import {
   addFile,
@@ -28,6 +28,14 @@ it('keeps the tick of an unchanged large file through a new analysis', async () 
   await selectPath(services, path, true);
 
   expect(await analyzeItems(services)).toMatchObject([{ selection: 'selected' }]);
+});
+
+it('drops the tick of a large file after an hour', async () => {
+  const { phone, services, path } = await createAnalyzedApp('Images/disk.iso');
+  await selectPath(services, path, true);
+  phone.clock.advanceTime(HOUR_MS);
+
+  expect(await analyzeItems(services)).toMatchObject([{ selection: 'unselected' }]);
 });
 
 it('drops the tick of a large file that was replaced', async () => {
