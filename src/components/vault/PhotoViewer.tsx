@@ -1,5 +1,5 @@
-import { NavigationContext } from '@react-navigation/native';
-import { use, useEffect, useState } from 'react';
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
+import { use, useEffect, useState, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { useLocale } from '../../hooks/useLocale';
@@ -22,12 +22,24 @@ interface PhotoViewerProps {
   onClose(): void;
 }
 
-function useHiddenTabBar() {
+/** A dark screen over the grid. It hides the tab bar, and so takes over its bottom inset. */
+function ViewerFrame({ children }: PropsWithChildren) {
+  const { t } = useLocale();
   const navigation = use(NavigationContext);
   useEffect(() => {
     navigation?.setOptions({ tabBarStyle: { display: 'none' } });
     return () => navigation?.setOptions({ tabBarStyle: undefined });
   }, [navigation]);
+
+  return (
+    <ThemeProvider preference="dark">
+      <View role="dialog" aria-label={t('vault.viewer.title')} style={StyleSheet.absoluteFill}>
+        <NavigationRouteContext value={undefined}>
+          <ScreenFrame>{children}</ScreenFrame>
+        </NavigationRouteContext>
+      </View>
+    </ThemeProvider>
+  );
 }
 
 function PhotoCaption({ item }: { item: VaultItem }) {
@@ -46,7 +58,7 @@ function PhotoCaption({ item }: { item: VaultItem }) {
   );
 }
 
-/** Covers the grid and the tab bar. Each gesture has a button, for TalkBack and for one-handed use. */
+/** Each gesture has a button, for TalkBack and for one-handed use. */
 export function PhotoViewer({ items, initialIndex, onClose }: PhotoViewerProps) {
   const { t } = useLocale();
   const { isLandscape } = useLayout();
@@ -55,7 +67,6 @@ export function PhotoViewer({ items, initialIndex, onClose }: PhotoViewerProps) 
   const [zoomedId, setZoomedId] = useState<string | null>(null);
   const index = Math.min(requestedIndex, items.length - 1);
   const item = items[index];
-  useHiddenTabBar();
   useEffect(() => {
     if (!item) onClose();
   }, [item, onClose]);
@@ -70,53 +81,49 @@ export function PhotoViewer({ items, initialIndex, onClose }: PhotoViewerProps) 
   }
 
   return (
-    <ThemeProvider preference="dark">
-      <View role="dialog" aria-label={t('vault.viewer.title')} style={StyleSheet.absoluteFill}>
-        <ScreenFrame>
-          <Header
-            title={t('vault.viewer.position', { number: index + 1, total: items.length })}
-            leadingAction={backAction}
-            actions={[
-              {
-                icon: isZoomed ? 'zoom-out' : 'zoom-in',
-                label: t(isZoomed ? 'vault.viewer.zoomOut' : 'vault.viewer.zoomIn'),
-                onPress: () => setIsZoomed(!isZoomed),
-              },
-            ]}
-          />
-          <PhotoPager
-            items={items}
-            currentItem={item}
-            index={index}
-            isZoomed={isZoomed}
-            onIndexChange={showIndex}
-            onZoomChange={setIsZoomed}
-          />
-          <ScreenFooter>
-            <View style={[styles.controls, isLandscape && styles.row]}>
-              <View style={[styles.row, isLandscape && styles.fill]}>
-                <IconButton
-                  icon="chevron-left"
-                  label={t('vault.viewer.previous')}
-                  isDisabled={index === 0}
-                  onPress={() => showIndex(index - 1)}
-                />
-                <PhotoCaption item={item} />
-                <IconButton
-                  icon="chevron-right"
-                  label={t('vault.viewer.next')}
-                  isDisabled={index === items.length - 1}
-                  onPress={() => showIndex(index + 1)}
-                />
-              </View>
-              <View style={isLandscape && styles.fill}>
-                <PhotoActions ids={[item.id]} />
-              </View>
-            </View>
-          </ScreenFooter>
-        </ScreenFrame>
-      </View>
-    </ThemeProvider>
+    <ViewerFrame>
+      <Header
+        title={t('vault.viewer.position', { number: index + 1, total: items.length })}
+        leadingAction={backAction}
+        actions={[
+          {
+            icon: isZoomed ? 'zoom-out' : 'zoom-in',
+            label: t(isZoomed ? 'vault.viewer.zoomOut' : 'vault.viewer.zoomIn'),
+            onPress: () => setIsZoomed(!isZoomed),
+          },
+        ]}
+      />
+      <PhotoPager
+        items={items}
+        currentItem={item}
+        index={index}
+        isZoomed={isZoomed}
+        onIndexChange={showIndex}
+        onZoomChange={setIsZoomed}
+      />
+      <ScreenFooter>
+        <View style={[styles.controls, isLandscape && styles.row]}>
+          <View style={[styles.row, isLandscape && styles.fill]}>
+            <IconButton
+              icon="chevron-left"
+              label={t('vault.viewer.previous')}
+              isDisabled={index === 0}
+              onPress={() => showIndex(index - 1)}
+            />
+            <PhotoCaption item={item} />
+            <IconButton
+              icon="chevron-right"
+              label={t('vault.viewer.next')}
+              isDisabled={index === items.length - 1}
+              onPress={() => showIndex(index + 1)}
+            />
+          </View>
+          <View style={isLandscape && styles.fill}>
+            <PhotoActions ids={[item.id]} />
+          </View>
+        </View>
+      </ScreenFooter>
+    </ViewerFrame>
   );
 }
 

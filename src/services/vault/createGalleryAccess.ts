@@ -86,6 +86,8 @@ export function createGalleryAccess({
         await mediaStore.deletePendingPhotos();
         throw error;
       }
+      // Publication renames the file, and the new name must also survive a power loss.
+      await mediaStore.syncPhoto(uri);
       if ((await mediaStore.findPhoto(uri)) === null)
         throw new Error(`uri=${uri} is not listed after its publication`);
     },
