@@ -14,8 +14,6 @@ export const KEY_FILE_PATH = `${VAULT_PATH}/key.json`;
 
 const getVault = async (phone: FakePhone) => (await phone.appProcess.getServices()).vault;
 
-export type VaultTestApp = Awaited<ReturnType<typeof createVaultTestApp>>;
-
 /** An app with an empty, unlocked vault. */
 export async function createVaultTestApp(options?: TestAppOptions) {
   const app = await createTestApp(options);

@@ -1,8 +1,10 @@
-import { webcrypto } from 'node:crypto';
+import type { FakePhone } from '../../../dev/fakes/createFakePhone';
+import type { Services } from '../../../src/services/createServices';
 import { createFaultInjector, FAULTS, type Fault } from '../../support/createFaultInjector';
+import { createTestApp } from '../../support/createTestApp';
+import { testCrypto } from '../../support/testCrypto';
 import {
   addGalleryPhoto,
-  createVaultTestApp,
   hidePhoto,
   importPhotos,
   listGalleryHashes,
@@ -10,19 +12,30 @@ import {
   PASSWORD,
   readVaultFiles,
   restoreAllItems,
-  type VaultTestApp,
 } from '../../support/vault';
 
 const NEW_PASSWORD = 'granite owl 77';
+
+/** Hundreds of trials derive keys, and their outcome does not depend on the iteration count. */
+const SINGLE_ITERATION_CRYPTO: typeof testCrypto = {
+  ...testCrypto,
+  subtle: {
+    ...testCrypto.subtle,
+    deriveBits: (parameters, key, bitCount) =>
+      testCrypto.subtle.deriveBits(
+        parameters.name === 'PBKDF2' ? { ...parameters, iterations: 1 } : parameters,
+        key,
+        bitCount,
+      ),
+  },
+};
 
 interface Scenario {
   name: string;
   /** A lower count means that the injector no longer sees the steps. */
   minStepCount: number;
-  addPhoto(
-    phone: VaultTestApp['phone'],
-  ): { path: string; sha256: string } | ReturnType<typeof hidePhoto>;
-  runOperation(app: VaultTestApp, photoPath: string): Promise<unknown>;
+  addPhoto: typeof addGalleryPhoto | typeof hidePhoto;
+  runOperation(phone: FakePhone, vault: Services['vault'], photoPath: string): Promise<unknown>;
 }
 
 const SCENARIOS: Scenario[] = [
@@ -30,62 +43,61 @@ const SCENARIOS: Scenario[] = [
     name: 'import and deletion of the original',
     minStepCount: 50,
     addPhoto: addGalleryPhoto,
-    runOperation: async ({ phone, vault }, photoPath) =>
+    runOperation: async (phone, vault, photoPath) =>
       vault.deleteOriginals((await importPhotos(phone, photoPath)).originals),
   },
-  {
-    name: 'restore',
-    minStepCount: 20,
-    addPhoto: hidePhoto,
-    runOperation: ({ phone }) => restoreAllItems(phone),
-  },
+  { name: 'restore', minStepCount: 20, addPhoto: hidePhoto, runOperation: restoreAllItems },
   {
     name: 'password change',
     minStepCount: 10,
     addPhoto: hidePhoto,
-    runOperation: ({ vault }) => vault.changePassword(PASSWORD, NEW_PASSWORD),
+    runOperation: (_phone, vault) => vault.changePassword(PASSWORD, NEW_PASSWORD),
   },
 ];
 
-/** Fails one step and restarts the app. Then it unlocks, and empties the vault into the gallery. */
-async function runTrial(scenario: Scenario, fault: Fault, faultIndex: number) {
+async function createTrialRunner(scenario: Scenario, fault: Fault) {
   const { preparePhone, runWithFault } = createFaultInjector();
-  const app = await createVaultTestApp({ preparePhone });
-  const { phone } = app;
-  const { path, sha256 } = await scenario.addPhoto(phone);
-  if (!(await runWithFault(phone, fault, faultIndex, () => scenario.runOperation(app, path))))
-    return null;
+  const overrides = { crypto: SINGLE_ITERATION_CRYPTO };
+  const { phone, restartApp } = await createTestApp({ preparePhone, overrides });
 
-  const { vault } = await app.restartApp();
-  if ((await vault.unlockVault(PASSWORD)) !== 'accepted') await vault.unlockVault(NEW_PASSWORD);
-  const plaintextPaths = listTemporaryPlaintext(phone);
-  const report = await restoreAllItems(phone);
-  return {
-    faultIndex,
-    hasPhoto: listGalleryHashes(phone).includes(sha256),
-    unrestorableCount: report?.failedCount,
-    plaintextPaths,
-    vaultFileNames: [...readVaultFiles(phone).keys()].filter(name => !name.startsWith('key.json')),
+  async function resetVaultAndGallery() {
+    const { vault } = await phone.appProcess.getServices();
+    for (const photo of phone.mediaStore.listPhotos()) phone.fileSystem.removePath(photo.path);
+    await vault.wipeVault();
+    await vault.setUpVault(PASSWORD);
+    return vault;
+  }
+
+  /** Fails one step and restarts the app. Then it unlocks, and empties the vault into the gallery. */
+  return async function runTrial(faultIndex: number) {
+    const initialVault = await resetVaultAndGallery();
+    const { path, sha256 } = await scenario.addPhoto(phone);
+    const runOperation = () => scenario.runOperation(phone, initialVault, path);
+    if (!(await runWithFault(phone, fault, faultIndex, runOperation))) return null;
+
+    const { vault } = await restartApp();
+    if ((await vault.unlockVault(PASSWORD)) !== 'accepted') await vault.unlockVault(NEW_PASSWORD);
+    const plaintextPaths = listTemporaryPlaintext(phone);
+    const report = await restoreAllItems(phone);
+    return {
+      faultIndex,
+      hasPhoto: listGalleryHashes(phone).includes(sha256),
+      unrestorableCount: report?.failedCount,
+      plaintextPaths,
+      vaultFileNames: [...readVaultFiles(phone).keys()].filter(
+        name => !name.startsWith('key.json'),
+      ),
+    };
   };
 }
 
 jest.setTimeout(180_000);
 
-// Hundreds of trials derive keys, and the iteration count does not affect them.
-beforeAll(() => {
-  const deriveBits = webcrypto.subtle.deriveBits.bind(webcrypto.subtle);
-  jest
-    .spyOn(webcrypto.subtle, 'deriveBits')
-    .mockImplementation((parameters, key, bitCount) =>
-      deriveBits({ ...(parameters as webcrypto.Pbkdf2Params), iterations: 1 }, key, bitCount),
-    );
-});
-afterAll(() => jest.restoreAllMocks());
-
 describe.each(SCENARIOS)('$name', scenario => {
   it.each(FAULTS)('keeps the photo and leaves nothing behind after %s at any step', async fault => {
+    const runTrial = await createTrialRunner(scenario, fault);
     let faultIndex = 0;
-    let result = await runTrial(scenario, fault, faultIndex);
+    let result = await runTrial(faultIndex);
 
     while (result !== null) {
       expect(result).toEqual({
@@ -96,7 +108,7 @@ describe.each(SCENARIOS)('$name', scenario => {
         vaultFileNames: [],
       });
       faultIndex += 1;
-      result = await runTrial(scenario, fault, faultIndex);
+      result = await runTrial(faultIndex);
     }
 
     expect(faultIndex).toBeGreaterThanOrEqual(scenario.minStepCount);

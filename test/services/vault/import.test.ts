@@ -1,4 +1,5 @@
 import { computeSha256 } from '../../../dev/fakes/content';
+import type { FakePhone } from '../../../dev/fakes/createFakePhone';
 import { buildPhotoContent, redactLocation } from '../../../dev/fakes/vault/photoContent';
 import { createTestApp } from '../../support/createTestApp';
 import { readVaultDirectory } from '../../support/readVaultDirectory';
@@ -14,10 +15,9 @@ import {
   PASSWORD,
   readVaultFiles,
   VAULT_PATH,
-  type VaultTestApp,
 } from '../../support/vault';
 
-function listVaultHashes(phone: VaultTestApp['phone']): string[] {
+function listVaultHashes(phone: FakePhone): string[] {
   const items = readVaultDirectory(readVaultFiles(phone), PASSWORD);
   return items.map(item => computeSha256(new Uint8Array(item.photo)));
 }
