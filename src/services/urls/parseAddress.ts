@@ -8,7 +8,7 @@ import { parseWebUrl, type WebUrl } from './webUrl';
 const INVISIBLE_CHARACTERS = /[\u00ad\u061c\u200b\u2060-\u2064\ufeff]/g;
 const WEB_SCHEME = /^https?:/i;
 const OTHER_SCHEME = /^[a-z][\w+.-]*:\/\//i;
-const EMAIL_ADDRESS = /^(?:mailto:)?[^:/?#]*@[^/]*$/i;
+const EMAIL_ADDRESS = /^(?:mailto:)?[^:/?#@]*@[^/]*$/i;
 const NUMERIC_HOST = /^[\d.]+$/;
 const FOUR_PART_HOST = /^(?:[^./?#]+\.){3}[^./?#]/;
 const RESERVED_SUFFIX = /\.(?:example|invalid|test)$/;

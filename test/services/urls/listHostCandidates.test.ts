@@ -27,3 +27,10 @@ it('lists no parent of an IP address', () => {
 it('converts an IPv4-mapped address', () => {
   expect(listHostCandidates('[::ffff:cb00:7142]')).toEqual(['203.0.113.66']);
 });
+
+it('keeps the registrable domain among a bounded number of candidates', () => {
+  const candidates = listHostCandidates(`${'a.'.repeat(5000)}bank.example`);
+
+  expect(candidates).toHaveLength(127);
+  expect(candidates).toContain('bank.example');
+});
