@@ -11,10 +11,7 @@ async function typeAddress(preview: PreviewDriver, address: string) {
   await getUrlBar(preview).press('Enter');
 }
 
-test.beforeEach(async ({ page, preview }) => {
-  await page.clock.install();
-  await preview.openPreview();
-});
+test.beforeEach(({ preview }) => preview.openPreview());
 
 test('a listed site is blocked, and Go back returns to the previous page', async ({ preview }) => {
   await typeAddress(preview, 'daily-news.example');
@@ -40,6 +37,7 @@ test('Proceed anyway opens a page that the server reported', async ({ preview })
 });
 
 test('a server that answers after 3 s allows the page', async ({ page, preview }) => {
+  await page.clock.install();
   await preview.panel.getByLabel('URL lookups').selectOption('delay');
   await typeAddress(preview, 'pages.example/parcel-fee');
   await page.waitForFunction(

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useLocale } from '../../hooks/useLocale';
 import { useServices } from '../../hooks/useServices';
@@ -46,12 +47,14 @@ export function LinkCheckForm({
         onChangeText={onChangeMessage}
         trailing={
           message !== '' && (
-            <IconButton
-              icon="close"
-              label={t('webShield.linkCheck.clear')}
-              color="textMuted"
-              onPress={() => onChangeMessage('')}
-            />
+            <View style={{ alignSelf: 'flex-start' }}>
+              <IconButton
+                icon="close"
+                label={t('webShield.linkCheck.clear')}
+                color="textMuted"
+                onPress={() => onChangeMessage('')}
+              />
+            </View>
           )
         }
       />

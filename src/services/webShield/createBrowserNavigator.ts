@@ -1,8 +1,7 @@
-import { waitForDelay } from '../../utils/cancellation';
+import { waitUntil } from '../../utils/waitUntil';
 import type { ServiceContext } from '../serviceContext';
 import { parsePages, type Page } from './createVisitTracker';
 
-const POLL_INTERVAL_MS = 100;
 const FOCUS_TIMEOUT_MS = 2000;
 const NAVIGATION_TIMEOUT_MS = 1500;
 const LAUNCHER_TIMEOUT_MS = 1000;
@@ -23,15 +22,6 @@ export interface NavigationTarget {
 
 interface BrowserNavigatorDependencies extends Pick<ServiceContext, 'browserGateway'> {
   isLauncherVisible(): boolean;
-}
-
-/** Resolves with false if `isMet` is still false after `timeoutMs`. */
-async function waitUntil(isMet: () => Promise<boolean> | boolean, timeoutMs: number) {
-  for (let elapsedMs = 0; elapsedMs < timeoutMs; elapsedMs += POLL_INTERVAL_MS) {
-    if (await isMet()) return true;
-    await waitForDelay(POLL_INTERVAL_MS);
-  }
-  return isMet();
 }
 
 /** Moves a browser off a page, and observes the effect, since no browser reports it. */

@@ -1,4 +1,5 @@
 import type { UrlBar } from '../../types/webShield';
+import { waitUntil } from '../../utils/waitUntil';
 import type { ServiceContext } from '../serviceContext';
 import { createBlockRecorder, type BlockRecorderDependencies } from './createBlockRecorder';
 import { createPageExit, type DangerousVisit } from './createPageExit';
@@ -12,6 +13,8 @@ import {
 } from './createVisitTracker';
 import { findUnsupportedDefault, URL_BAR_LOCATORS } from './supportedBrowsers';
 
+const BLOCK_PAGE_TIMEOUT_MS = 3000;
+
 interface WebShieldDependencies
   extends
     BlockRecorderDependencies,
@@ -19,7 +22,9 @@ interface WebShieldDependencies
       ServiceContext,
       | 'browserGateway'
       | 'changes'
+      | 'i18n'
       | 'mainActivityGateway'
+      | 'notifications'
       | 'overlay'
       | 'runBackgroundTask'
       | 'settings'
@@ -31,6 +36,7 @@ interface WebShieldDependencies
 export function createWebShieldService(dependencies: WebShieldDependencies) {
   const { browserGateway, changes, clock, mainActivityGateway, overlay, settings } = dependencies;
   const allowedSiteNames = new Set<string>();
+  const automaticallyExitedVisits = new WeakSet<Visit>();
   let visiblePackageNames: string[] = [];
   let block: DangerousVisit | null = null;
 
@@ -48,10 +54,36 @@ export function createWebShieldService(dependencies: WebShieldDependencies) {
     changes.emit('webShield');
   }
 
+  async function isPageVisible(visit: Visit): Promise<boolean> {
+    return parsePages(await browserGateway.readUrlBars()).some(page => isSamePage(page, visit));
+  }
+
+  /** Android drops the start of an Activity while an app is pinned, and some vendors always do. */
+  async function exitWithoutBlockPage(visit: Visit) {
+    const { i18n, notifications } = dependencies;
+    if (automaticallyExitedVisits.has(visit) || !(await isPageVisible(visit)))
+      return hideBlockPage();
+    automaticallyExitedVisits.add(visit);
+    await Promise.all([
+      goBack(),
+      notifications.showNotification({
+        id: 'blockedSite',
+        kind: 'threats',
+        title: i18n.t('webShield.blockPage.title'),
+        body: i18n.t('webShield.automaticExit', { hostname: visit.url.hostname }),
+        target: { screen: 'home' },
+      }),
+    ]);
+  }
+
   async function showBlockPage(dangerousVisit: DangerousVisit) {
     setBlock(dangerousVisit);
     await overlay.showContent('blockPage');
     await blockRecorder.recordBlock(dangerousVisit);
+    const { visit } = dangerousVisit;
+    const isHandled = () =>
+      block !== dangerousVisit || !visiblePackageNames.includes(visit.packageName);
+    if (!(await waitUntil(isHandled, BLOCK_PAGE_TIMEOUT_MS))) await exitWithoutBlockPage(visit);
   }
 
   async function hideBlockPage() {
@@ -63,8 +95,7 @@ export function createWebShieldService(dependencies: WebShieldDependencies) {
     const result = await visit.result;
     if (result.status !== 'dangerous') return;
     // The user can have left the page since its event, so the URL bars are read again.
-    const visiblePages = parsePages(await browserGateway.readUrlBars());
-    if (!isShieldOn() || !visiblePages.some(page => isSamePage(page, visit))) return;
+    if (!(await isPageVisible(visit)) || !isShieldOn()) return;
     if (allowedSiteNames.has(getSiteName(visit)) || pageExit.isExitRunning(visit)) return;
 
     const dangerousVisit = {
@@ -94,22 +125,24 @@ export function createWebShieldService(dependencies: WebShieldDependencies) {
     });
   }
 
+  function goBack(): Promise<void> {
+    return applyChoice(chosenBlock => {
+      setBlock(null);
+      return Promise.all([
+        pageExit.exitPage(chosenBlock),
+        blockRecorder.recordChoice(chosenBlock.visit, 'removed'),
+      ]);
+    });
+  }
+
   return {
     getBlock: (): DangerousVisit | null => block,
     checkUrlBars,
     checkVisiblePages,
+    goBack,
     clearAllowedSites: () => allowedSiteNames.clear(),
 
     findUnsupportedBrowser: async () => findUnsupportedDefault(await browserGateway.listBrowsers()),
-
-    goBack: () =>
-      applyChoice(chosenBlock => {
-        setBlock(null);
-        return Promise.all([
-          pageExit.exitPage(chosenBlock),
-          blockRecorder.recordChoice(chosenBlock.visit, 'removed'),
-        ]);
-      }),
 
     proceedToSite: () =>
       applyChoice(({ visit }) => {
