@@ -9,6 +9,7 @@ export function VpnSessionRow({ session }: { session: VpnSession }) {
   const { getRegionName } = useVpnRegions();
   const { errorCode } = session;
   const hasConnected = session.startedAt !== null;
+  const time = formatDateTime(session.requestedAt);
   const traffic = { received: formatBytes(session.bytesIn), sent: formatBytes(session.bytesOut) };
 
   return (
@@ -16,8 +17,7 @@ export function VpnSessionRow({ session }: { session: VpnSession }) {
       icon={hasConnected ? 'vpn-key' : 'vpn-key-off'}
       tone={errorCode ? 'warning' : 'info'}
       title={getRegionName(session.region)}
-      subtitle={formatDateTime(session.requestedAt)}
-      value={hasConnected ? formatDuration(session.durationMs) : undefined}
+      subtitle={hasConnected ? `${time} · ${formatDuration(session.durationMs)}` : time}
     >
       {(hasConnected || !errorCode) && (
         <AppText variant="caption" color="textMuted">

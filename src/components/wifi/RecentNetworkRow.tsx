@@ -1,26 +1,26 @@
 import { useState } from 'react';
 import { useLocale } from '../../hooks/useLocale';
-import { getOutcome, listChecks } from '../../services/wifi/wifiChecks';
+import { listChecks } from '../../services/wifi/wifiChecks';
 import type { WifiScan } from '../../types/wifi';
 import { AppText } from '../common/AppText';
-import { Row } from '../common/Row';
 import { Sheet, SheetRows } from '../common/Sheet';
-import { OutcomeBadge } from './OutcomeBadge';
+import { BadgeRow } from './BadgeRow';
 import { WifiCheckRow } from './WifiCheckRow';
-import { STATUS_TONES } from './wifiPresentation';
+import { getOutcomeBadge } from './wifiPresentation';
 
 export function RecentNetworkRow({ scan }: { scan: WifiScan }) {
   const { t, formatDateTime, formatDateTimeInline } = useLocale();
   const [isOpen, setIsOpen] = useState(false);
   const name = scan.ssid || t('wifi.unnamedNetwork');
+  const badge = getOutcomeBadge(t, scan);
   return (
     <>
-      <Row
+      <BadgeRow
         icon="wifi"
-        tone={STATUS_TONES[getOutcome(scan)]}
+        tone={badge.tone}
         title={name}
         subtitle={formatDateTime(scan.scannedAt)}
-        trailing={<OutcomeBadge scan={scan} />}
+        badge={badge}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useLocale } from '../../hooks/useLocale';
-import { Row } from '../common/Row';
-import { OutcomeBadge } from './OutcomeBadge';
+import { BadgeRow } from './BadgeRow';
 import { useWifiNetwork } from './useWifiNetwork';
+import { getOutcomeBadge } from './wifiPresentation';
 
 export function WifiRow() {
   const { t } = useLocale();
@@ -10,11 +10,11 @@ export function WifiRow() {
   const { network, scan, status } = useWifiNetwork();
   const statusText = status ? t(`wifi.statuses.${status}`) : ' ';
   return (
-    <Row
+    <BadgeRow
       icon="wifi"
       title={t('wifi.title')}
       subtitle={network ? network.identity.ssid || t('wifi.currentNetwork') : statusText}
-      trailing={scan && <OutcomeBadge scan={scan} />}
+      badge={scan && getOutcomeBadge(t, scan)}
       onPress={() => navigation.navigate('WifiScan')}
     />
   );

@@ -1,5 +1,12 @@
-import type { WifiCheck, WifiCheckStatus, WifiOutcome } from '../../services/wifi/wifiChecks';
+import type { TFunction } from 'i18next';
+import {
+  getOutcome,
+  type WifiCheck,
+  type WifiCheckStatus,
+  type WifiOutcome,
+} from '../../services/wifi/wifiChecks';
 import type { Tone } from '../../theme/colors';
+import type { WifiScan } from '../../types/wifi';
 import type { IconName } from '../common/Icon';
 
 export type WifiStatus = WifiOutcome | 'offWifi' | 'scanning' | 'notScanned';
@@ -29,3 +36,8 @@ export const CHECK_ICONS: Record<WifiCheck['name'], IconName> = {
   portal: 'login',
   gateway: 'router',
 };
+
+export function getOutcomeBadge(t: TFunction, scan: WifiScan) {
+  const outcome = getOutcome(scan);
+  return { label: t(`wifi.statuses.${outcome}`), tone: STATUS_TONES[outcome] };
+}
