@@ -3,7 +3,7 @@ import type { WifiScan } from '../../types/wifi';
 import type { WifiNetwork } from './createNetworkReader';
 import { isOpenOrWep, SECURITY_PROFILES } from './wifiChecks';
 
-/** No request may leave the device before onboarding has disclosed it. */
+/** No request may leave the device before the user has finished onboarding. */
 export function isAutoScanEnabled({ autoWifiScan, onboardingStep }: Settings): boolean {
   return autoWifiScan && onboardingStep === 'done';
 }
