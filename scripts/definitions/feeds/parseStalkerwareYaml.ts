@@ -26,6 +26,8 @@ const CATEGORIES = new Map<string, ThreatCategory>([
   ['watchware', 'monitoring'],
 ]);
 
+const getSiteName = (host: string) => host.toLowerCase().replace(/^www\./, '');
+
 const isEmptyNode = (node: unknown) => !node || (isScalar(node) && !node.value);
 
 /** Reads the nodes of a YAML file, and throws with the line of one that has the wrong type. */
@@ -90,14 +92,21 @@ export function* parseStalkerwareYaml(file: FeedFile): Generator<FeedEntry> {
     if (!category) throw createError(product.get('type', true), 'type stalkerware or watchware');
     const classification = classifyFamily(category, String(product.get('name')));
 
+    const websites = readStrings(product, 'websites');
+    const websiteHosts = new Set(websites.map(({ text }) => getSiteName(text)));
+
     for (const [keyPath, kind] of INDICATOR_FIELDS) {
       for (const { text, lineNumber } of readStrings(product, keyPath)) {
-        yield kind === 'host' && category === 'monitoring'
-          ? { kind: 'skipped', reason: 'host of an overt monitoring product', lineNumber }
-          : parseValue(file, { kind, text, classification, lineNumber });
+        if (kind === 'host' && category === 'monitoring') {
+          yield { kind: 'skipped', reason: 'host of an overt monitoring product', lineNumber };
+        } else if (keyPath === 'c2.domains' && websiteHosts.has(getSiteName(text))) {
+          yield { kind: 'skipped', reason: 'vendor website', lineNumber };
+        } else {
+          yield parseValue(file, { kind, text, classification, lineNumber });
+        }
       }
     }
-    for (const { lineNumber } of readStrings(product, 'websites')) {
+    for (const { lineNumber } of websites) {
       yield { kind: 'skipped', reason: 'vendor website', lineNumber };
     }
   }

@@ -53,6 +53,12 @@ describe('stalkerware YAML', () => {
     ]);
   });
 
+  it('skips a command server that is also the website of its vendor', () => {
+    const product = '- name: A\n  websites: [www.peek.example]\n  c2: {domains: [peek.example]}';
+
+    expect(getValues(collectFeeds({ 'ioc.yaml': product }))).toEqual([]);
+  });
+
   it('keeps a signer that has only digits', () => {
     const signer = '1234567890'.repeat(4);
 
