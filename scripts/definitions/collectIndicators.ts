@@ -21,6 +21,8 @@ const CATEGORY_PRIORITIES: Record<ThreatCategory, number> = {
   test: 0,
 };
 
+const PUNYCODE_DOMAIN = /^[\w.-]*xn--[\w.-]*$/i;
+
 export interface FeedReport {
   path: string;
   takenCounts: Record<IndicatorKind, number>;
@@ -39,6 +41,8 @@ function readExcludedDomains(filePath: string): string[] {
   return Array.from(readContentLines(file), ({ line, lineNumber }) => {
     const host = parseHost(line);
     if (typeof host === 'string') return host;
+    // Popularity rankings hold names with invalid punycode. No feed entry can match one.
+    if (PUNYCODE_DOMAIN.test(line)) return line;
     throw createValueError(file, { kind: 'host', text: line, lineNumber });
   });
 }

@@ -70,6 +70,12 @@ describe('excluded domains', () => {
     expect(getValues(collectFeeds({ 'a.txt': host }, excludedDomain))).toEqual([host]);
   });
 
+  it('accepts an exclusion with invalid punycode', () => {
+    const collection = collectFeeds({ 'a.txt': 'evil.example' }, 'xn--7-.shop.example');
+
+    expect(getValues(collection)).toEqual(['evil.example']);
+  });
+
   it('reports a malformed exclusion with its line', () => {
     expect(() => collectFeeds({ 'a.txt': 'evil.example' }, 'bank.example\n1,shop.example')).toThrow(
       'excluded.txt:2: ',
