@@ -1,9 +1,10 @@
+import type { Page } from '@playwright/test';
 import { readdirSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import type { PreviewDriver } from './previewTest';
 
-/** One screen in one state. `setUp` must work in every language and at every size. */
+/** One screen in one state. */
 export interface Scene {
   name: string;
   /** Options for `openPreview`. */
@@ -22,13 +23,18 @@ export function loadScenes(): Scene[] {
   });
 }
 
-export async function showScene(preview: PreviewDriver, scene: Scene, language = 'en-GB') {
-  await preview.openPreview({ frame: 'off', language, ...scene.previewOptions });
-  await scene.setUp(preview);
-  await preview.page.evaluate(async () => {
+/** A sheet measures its content and moves into position over a few frames. */
+export function waitForLayout(page: Page): Promise<void> {
+  return page.evaluate(async () => {
     await document.fonts.ready;
-    // A sheet measures its content and moves into position over a few frames.
-    for (let frameIndex = 0; frameIndex < 12; frameIndex += 1)
+    for (let frameIndex = 0; frameIndex < 12; frameIndex += 1) {
       await new Promise(requestAnimationFrame);
+    }
   });
+}
+
+export async function showScene(preview: PreviewDriver, scene: Scene) {
+  await preview.openPreview({ frame: 'off', ...scene.previewOptions });
+  await scene.setUp(preview);
+  await waitForLayout(preview.page);
 }
