@@ -18,6 +18,7 @@ import {
   createFakeUrlReputationService,
 } from './createFakeReputationServices';
 import { createFakeBackButton, createFakeSystemSettings } from './createFakeSystem';
+import { createFakeTimeZone } from './createFakeTimeZone';
 import { createPhoneState, type SavedPhoneState } from './createPhoneState';
 
 export interface FakeCoreOptions {
@@ -60,6 +61,7 @@ export function createFakeCore({ sqlJs, crypto, savedState }: FakeCoreOptions) {
     notificationGateway: createFakeNotificationGateway(permissionGateway),
     reputationService: createFakeReputationService(state, connectivity.isOnline),
     systemSettings: createFakeSystemSettings(dialogs),
+    timeZone: createFakeTimeZone(),
     urlReputationService: createFakeUrlReputationService(state, connectivity.isOnline),
   };
 }

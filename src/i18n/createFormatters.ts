@@ -1,8 +1,8 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { isSameYear } from 'date-fns/isSameYear';
 import type { i18n as I18n } from 'i18next';
 import type { Clock } from '../types/clock';
 import type { SystemSettings } from '../types/system';
+import type { TimeZone } from '../types/timeZone';
+import { addCalendarDays, getLocalDate } from '../utils/localTime';
 import { KILOBYTE, MINUTE_MS, SECOND_MS } from '../utils/units';
 
 const BYTE_UNITS = ['B', 'kB', 'MB', 'GB', 'TB'];
@@ -14,12 +14,13 @@ interface FormatterDependencies {
   i18n: I18n;
   clock: Pick<Clock, 'getNow'>;
   systemSettings: Pick<SystemSettings, 'uses24HourClock'>;
+  timeZone: TimeZone;
 }
 
 export type Formatters = ReturnType<typeof createFormatters>;
 
 /** Formats values in the current language, for screens and notifications. */
-export function createFormatters({ i18n, clock, systemSettings }: FormatterDependencies) {
+export function createFormatters({ i18n, clock, systemSettings, timeZone }: FormatterDependencies) {
   /** Hermes constructs each Intl formatter through JNI, which is too slow to repeat for each row. */
   function createFormatCache<Options, Format>(
     IntlFormat: new (languageTag: string, options: Options) => Format,
@@ -42,9 +43,18 @@ export function createFormatters({ i18n, clock, systemSettings }: FormatterDepen
     }).format(value);
   }
 
-  function formatInstant(instant: Instant, options: Intl.DateTimeFormatOptions): string {
-    return getDateFormat(options).format(new Date(instant));
+  /** Formats a date or time that has no zone, such as `2027-01-09`, from its UTC fields. */
+  function formatWallClock(value: Instant, options: Intl.DateTimeFormatOptions): string {
+    return getDateFormat({ ...options, timeZone: 'UTC' }).format(new Date(value));
   }
+
+  /** A cached format would keep its first zone, and the process outlives a change of zone. */
+  function formatInstant(instant: Instant, options: Intl.DateTimeFormatOptions): string {
+    const instantMs = new Date(instant).getTime();
+    return formatWallClock(instantMs + timeZone.getUtcOffsetMs(instantMs), options);
+  }
+
+  const getDate = (instant: Instant) => getLocalDate(timeZone, new Date(instant).getTime());
 
   function formatTime(instant: Instant): string {
     const hourCycle = systemSettings.uses24HourClock() ? 'h23' : 'h12';
@@ -53,22 +63,23 @@ export function createFormatters({ i18n, clock, systemSettings }: FormatterDepen
 
   /** Adds the year only if it is not the current one. */
   function formatDate(instant: Instant): string {
-    const year = isSameYear(instant, clock.getNow()) ? undefined : 'numeric';
+    const year =
+      getDate(instant).slice(0, 4) === getDate(clock.getNow()).slice(0, 4) ? undefined : 'numeric';
     return formatInstant(instant, { day: 'numeric', month: 'short', year });
   }
 
   /** For use inside a sentence: "today at 9:12". */
   function formatDateTimeInline(instant: Instant): string {
     const time = formatTime(instant);
-    const ageDays = differenceInCalendarDays(clock.getNow(), instant);
-    if (ageDays === 0) return i18n.t('common.time.todayAt', { time });
-    if (ageDays === 1) return i18n.t('common.time.yesterdayAt', { time });
+    const [date, today] = [getDate(instant), getDate(clock.getNow())];
+    if (date === today) return i18n.t('common.time.todayAt', { time });
+    if (date === addCalendarDays(today, -1)) return i18n.t('common.time.yesterdayAt', { time });
     return i18n.t('common.time.dateAt', { date: formatDate(instant), time });
   }
 
   return {
     formatNumber,
-    formatInstant,
+    formatWallClock,
     formatTime,
     formatDate,
     formatDateTimeInline,

@@ -19,6 +19,7 @@ import NativeArchives from './specs/NativeArchives';
 import NativeBackground from './specs/NativeBackground';
 import NativeDocuments from './specs/NativeDocuments';
 import NativeSystem from './specs/NativeSystem';
+import NativeTimeZone from './specs/NativeTimeZone';
 import { createVaultAdapters } from './vault/createVaultAdapters';
 import { createWebShieldAdapters } from './webShield/createWebShieldAdapters';
 import { createWifiAdapters } from './wifi/createWifiAdapters';
@@ -52,6 +53,7 @@ export function createAndroidAdapters(): DeviceDependencies {
     notificationGateway: createNotificationGateway(),
     permissionGateway: createPermissionGateway(),
     systemSettings: createSystemSettings(),
+    timeZone: NativeTimeZone,
     ...createAppLockAdapters(),
     ...createCleanerAdapters(),
     ...createDefinitionsAdapters(),

@@ -17,6 +17,7 @@ import type { ReputationService, UrlReputationService } from './reputation';
 import type { SettingsDeviceDependencies } from './settings';
 import type { SpeedTestRemoteDependencies } from './speedTest';
 import type { BackButton, SystemSettings } from './system';
+import type { TimeZone } from './timeZone';
 import type { VaultDeviceDependencies } from './vault';
 import type { VpnRemoteDependencies } from './vpn';
 import type { WebShieldDeviceDependencies } from './webShield';
@@ -47,6 +48,7 @@ export interface DeviceDependencies
   notificationGateway: NotificationGateway;
   permissionGateway: PermissionGateway;
   systemSettings: SystemSettings;
+  timeZone: TimeZone;
 }
 
 /** Everything that needs the owner's endpoints. */

@@ -1,4 +1,4 @@
-import type { LocalDate, TimeZone } from './timeZone';
+import type { LocalDate } from './timeZone';
 
 export interface TimeRange {
   startMs: number;
@@ -59,7 +59,6 @@ export interface GoalTimer {
 
 export interface InsightsDeviceDependencies {
   goalTimer: GoalTimer;
-  timeZone: TimeZone;
   usageGateway: UsageGateway;
 }
 

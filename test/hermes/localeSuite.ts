@@ -6,6 +6,7 @@ const formatters = createFormatters({
   i18n: createI18n('en-GB'),
   clock: { getNow: () => new Date(2027, 0, 9, 12) },
   systemSettings: { uses24HourClock: () => true },
+  timeZone: { getUtcOffsetMs: instantMs => -new Date(instantMs).getTimezoneOffset() * 60_000 },
 });
 
 export const FORMATTING_CASES = [

@@ -1,3 +1,4 @@
+import { createFakeTimeZone } from '../../dev/fakes/createFakeTimeZone';
 import { createFormatters } from '../../src/i18n/createFormatters';
 import { createI18n } from '../../src/i18n/createI18n';
 
@@ -6,6 +7,7 @@ function createTestFormatters(languageTag = 'en-GB') {
     i18n: createI18n(languageTag),
     clock: { getNow: () => new Date(2027, 0, 9, 12) },
     systemSettings: { uses24HourClock: () => true },
+    timeZone: createFakeTimeZone(),
   });
 }
 

@@ -50,7 +50,7 @@ function Bar({
 
 /** One bar a day. A tap selects a day, and a second tap returns to the whole week. */
 export function WeekChart({ days, today, selectedIndex, limitMs, onSelect }: WeekChartProps) {
-  const { t, formatDay, formatLocalDate, formatScreenTime } = useUsageText();
+  const { t, formatDay, formatWallClock, formatScreenTime } = useUsageText();
   const { colors, toneAccents } = useTheme();
   const maxMs = Math.max(...days.map(day => day.foregroundMs), limitMs ?? 1);
   const limitY = PLOT_HEIGHT - ((limitMs ?? 0) / maxMs) * MAX_BAR_HEIGHT;
@@ -79,7 +79,7 @@ export function WeekChart({ days, today, selectedIndex, limitMs, onSelect }: Wee
               isCentered
               maxFontSizeMultiplier={1.3}
             >
-              {formatLocalDate(date, { weekday: 'short' })}
+              {formatWallClock(date, { weekday: 'short' })}
             </AppText>
           </Touchable>
         );

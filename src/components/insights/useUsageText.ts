@@ -7,12 +7,7 @@ import { addCalendarDays } from '../../utils/localTime';
 /** `useLocale` with the formatters for usage. */
 export function useUsageText() {
   const locale = useLocale();
-  const { t, formatDuration, formatInstant } = locale;
-
-  /** A LocalDate parses as midnight UTC, so only UTC formats it as the same date. */
-  function formatLocalDate(date: LocalDate, options: Intl.DateTimeFormatOptions): string {
-    return formatInstant(date, { ...options, timeZone: 'UTC' });
-  }
+  const { t, formatDuration, formatWallClock } = locale;
 
   function formatScreenTime(durationMs: number): string {
     return durationMs === 0
@@ -22,18 +17,17 @@ export function useUsageText() {
 
   return {
     ...locale,
-    formatLocalDate,
     formatScreenTime,
 
     formatDay(date: LocalDate, today: LocalDate): string {
       if (date === today) return t('insights.today');
       if (date === addCalendarDays(today, -1)) return t('insights.yesterday');
-      return formatLocalDate(date, { weekday: 'long', day: 'numeric', month: 'short' });
+      return formatWallClock(date, { weekday: 'long', day: 'numeric', month: 'short' });
     },
 
     formatDateRange: (firstDate: LocalDate, lastDate: LocalDate) =>
       [firstDate, lastDate]
-        .map(date => formatLocalDate(date, { day: 'numeric', month: 'short' }))
+        .map(date => formatWallClock(date, { day: 'numeric', month: 'short' }))
         .join(' – '),
 
     describeGoal: (goal: GoalProgress) =>

@@ -7,22 +7,20 @@ const REFERENCE_SUNDAY: LocalDate = '2023-01-01';
 
 /** A schedule's dates and times belong to no time zone, so they are parsed and formatted as UTC. */
 export function useScheduleFormatters() {
-  const { formatInstant } = useLocale();
+  const { formatWallClock } = useLocale();
   const hourCycle = useServices().systemSettings.uses24HourClock() ? 'h23' : 'h12';
-  const formatUtc = (text: string, options: Intl.DateTimeFormatOptions) =>
-    formatInstant(text, { ...options, timeZone: 'UTC' });
 
   return {
     /** `time` is HH:mm. */
     formatTimeOfDay: (time: string) =>
-      formatUtc(`${REFERENCE_SUNDAY}T${time}:00Z`, {
+      formatWallClock(`${REFERENCE_SUNDAY}T${time}:00Z`, {
         hour: 'numeric',
         minute: '2-digit',
         hourCycle,
       }),
     formatWeekday: (weekday: number) =>
-      formatUtc(addCalendarDays(REFERENCE_SUNDAY, weekday), { weekday: 'long' }),
-    formatLocalDate: (date: LocalDate) =>
-      formatUtc(date, { weekday: 'long', day: 'numeric', month: 'long' }),
+      formatWallClock(addCalendarDays(REFERENCE_SUNDAY, weekday), { weekday: 'long' }),
+    formatWallClock: (date: LocalDate) =>
+      formatWallClock(date, { weekday: 'long', day: 'numeric', month: 'long' }),
   };
 }

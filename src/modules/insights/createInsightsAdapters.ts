@@ -1,5 +1,4 @@
 import type { InsightsDeviceDependencies, UsageGateway } from '../../types/insights';
-import NativeTimeZone from '../specs/NativeTimeZone';
 import NativeUsage, { type Spec } from '../specs/NativeUsage';
 
 export function createInsightsAdapters(): InsightsDeviceDependencies {
@@ -9,7 +8,6 @@ export function createInsightsAdapters(): InsightsDeviceDependencies {
       startTimer: delayMs => NativeUsage.startGoalTimer(delayMs),
       cancelTimer: () => NativeUsage.cancelGoalTimer(),
     },
-    timeZone: NativeTimeZone,
     usageGateway: untypedGateway as UsageGateway,
   };
 }

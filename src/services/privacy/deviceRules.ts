@@ -35,10 +35,9 @@ export const findOldSecurityPatch: FindCauses = async ({
   if (Number.isNaN(patchedAtMs)) return 'unavailable';
   const ageDays = Math.floor((clock.getNow().getTime() - patchedAtMs) / DAY_MS);
   if (ageDays <= MAX_PATCH_AGE_DAYS) return [];
-  const month = formatters.formatInstant(patchedAtMs, {
+  const month = formatters.formatWallClock(patchedAtMs, {
     month: 'long',
     year: 'numeric',
-    timeZone: 'UTC',
   });
   return [{ key: patchDate, message: i18n.t('privacy.rules.oldSecurityPatch.message', { month }) }];
 };
