@@ -1,20 +1,7 @@
 import { defineConfig } from '@playwright/test';
-import { existsSync } from 'node:fs';
-import path from 'node:path';
+import { findChromium } from './dev/node/findChromium';
 
 const PORT = Number(process.env.PREVIEW_PORT ?? 4173);
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
-
-function findChromium(): string {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
-  const candidates = directories.flatMap(directory =>
-    CHROMIUM_NAMES.map(name => path.join(directory, name)),
-  );
-  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
-  if (!executablePath)
-    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
-  return executablePath;
-}
 
 export default defineConfig({
   testDir: 'e2e',

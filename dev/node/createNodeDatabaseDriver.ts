@@ -6,6 +6,8 @@ import { applyAndroidSqlRules } from '../fakes/applyAndroidSqlRules';
 /** Opens a SQLite file in place, without loading it into memory. */
 export function openSqliteFile(filePath: string, { readOnly = false } = {}): Database {
   const file = new SqliteFile(filePath, { readOnly });
+  // The library locks by creating a directory, which would otherwise happen for every statement.
+  file.exec('PRAGMA locking_mode = EXCLUSIVE');
   return applyAndroidSqlRules({
     runStatement: (sql, parameters) => file.all(sql, parameters),
     closeEngine: () => file.close(),
@@ -13,9 +15,18 @@ export function openSqliteFile(filePath: string, { readOnly = false } = {}): Dat
 }
 
 export function createNodeDatabaseDriver(stateDirectory: string): DatabaseDriver {
+  const databases: Database[] = [];
+  // Closing releases the locks, so that a later process can use stateDirectory.
+  process.prependOnceListener('exit', () => databases.forEach(database => void database.close()));
+
+  async function openFile(relativePath: string, readOnly: boolean) {
+    const database = openSqliteFile(path.join(stateDirectory, relativePath), { readOnly });
+    databases.push(database);
+    return database;
+  }
+
   return {
-    openDatabase: async fileName => openSqliteFile(path.join(stateDirectory, fileName)),
-    openReadOnlyDatabase: async relativePath =>
-      openSqliteFile(path.join(stateDirectory, relativePath), { readOnly: true }),
+    openDatabase: fileName => openFile(fileName, false),
+    openReadOnlyDatabase: relativePath => openFile(relativePath, true),
   };
 }

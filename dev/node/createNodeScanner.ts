@@ -1,9 +1,11 @@
 import { createHash, webcrypto } from 'node:crypto';
+import { createRequire } from 'node:module';
 import { openDatabases } from '../../src/db/openDatabases';
 import { createAppService } from '../../src/services/apps/createAppService';
 import { createPermissionService } from '../../src/services/permissions/createPermissionService';
 import { createScanFeature } from '../../src/services/scan/createScanFeature';
 import type { AppInventory, InstalledApp } from '../../src/types/apps';
+import type { ArchiveReader } from '../../src/types/archives';
 import type { ChangeTopic } from '../../src/types/changes';
 import type { WebCrypto } from '../../src/types/crypto';
 import type { DatabaseDriver } from '../../src/types/database';
@@ -11,7 +13,7 @@ import type { Definitions } from '../../src/types/definitions';
 import type { FileSystem } from '../../src/types/fileSystem';
 import type { ReputationService } from '../../src/types/reputation';
 import { createEmitter } from '../../src/utils/createEmitter';
-import { createFakeArchiveReader } from '../fakes/createFakeArchiveReader';
+import type * as archiveReaderModule from '../fakes/createFakeArchiveReader';
 import { createFakeClock } from '../fakes/createFakeClock';
 import { createFakeConnectivity } from '../fakes/createFakeConnectivity';
 import { createFakeDialogs } from '../fakes/createFakeDialogs';
@@ -54,6 +56,21 @@ function convertAppRecord({ packageName, sha256, signerSha1 }: AppRecord): Insta
   };
 }
 
+/** The ZIP library is slow to load, and most rescans open no archive. */
+function createLazyArchiveReader(fileSystem: FileSystem): ArchiveReader {
+  return {
+    readArchive(path, limits) {
+      const { createFakeArchiveReader }: typeof archiveReaderModule = createRequire(__filename)(
+        '../fakes/createFakeArchiveReader',
+      );
+      return createFakeArchiveReader(fileSystem, () => createHash('sha256')).readArchive(
+        path,
+        limits,
+      );
+    },
+  };
+}
+
 /** The production scan service on a desktop, without the rest of the app. */
 export async function createNodeScanner({
   databaseDriver,
@@ -90,7 +107,7 @@ export async function createNodeScanner({
     connectivity,
     appInventory,
     apps: createAppService({ appInventory, changes }),
-    archiveReader: createFakeArchiveReader(fileSystem, () => createHash('sha256')),
+    archiveReader: createLazyArchiveReader(fileSystem),
     clock: createFakeClock(phoneState),
     crypto: webcrypto as WebCrypto,
     diagnostics: {
