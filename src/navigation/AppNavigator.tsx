@@ -2,7 +2,11 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import {
   NavigationContainer,
   useIsFocused,
+  useNavigationState,
+  useRoute,
   type NavigationContainerRef,
+  type ParamListBase,
+  type TabNavigationState,
 } from '@react-navigation/native';
 import { useState, type PropsWithChildren, type Ref } from 'react';
 import { ErrorBoundary } from '../components/common/ErrorBoundary';
@@ -14,19 +18,33 @@ import { useServices } from '../hooks/useServices';
 import { useTheme } from '../theme/ThemeProvider';
 import { createStackRouter } from './createStackRouter';
 import { ROUTES, type RouteParams } from './routes';
+import { ScrollRestoration } from './ScrollRestoration';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<RouteParams>();
 const ROUTE_NAMES = Object.keys(ROUTES) as (keyof RouteParams)[];
 
+function useIsInHistory(): boolean {
+  const { key } = useRoute();
+  return useNavigationState(state =>
+    (state as TabNavigationState<ParamListBase>).history.some(entry => entry.key === key),
+  );
+}
+
 /** Mounts a screen only while it is focused, so its effects, sheets and stores end when the user leaves. */
 function ScreenLayout({ children }: PropsWithChildren) {
   const { diagnostics } = useServices();
-  if (!useIsFocused()) return null;
+  const isFocused = useIsFocused();
+  const isInHistory = useIsInHistory();
+  if (!isFocused && !isInHistory) return null;
   return (
-    <ErrorBoundary onError={error => diagnostics.recordError('screen.render', error)}>
-      <FadeIn>{children}</FadeIn>
-    </ErrorBoundary>
+    <ScrollRestoration>
+      {isFocused && (
+        <ErrorBoundary onError={error => diagnostics.recordError('screen.render', error)}>
+          <FadeIn>{children}</FadeIn>
+        </ErrorBoundary>
+      )}
+    </ScrollRestoration>
   );
 }
 

@@ -56,6 +56,8 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
         {
           backgroundColor: colors.surface,
           borderColor: colors.border,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
           paddingBottom: insets.bottom,
         },
         focusedOptions?.tabBarStyle as ViewStyle,

@@ -1,14 +1,18 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
+import { useScreenInsets } from '../../hooks/useScreenInsets';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { GradientBackground } from './GradientBackground';
 import { Header } from './Header';
 import type { ScreenProps } from './Screen';
-import { ScreenFooter, ScreenFrame, screenStyles } from './ScreenFrame';
+import { ScreenFooter, ScreenScrollView, screenStyles } from './ScreenFrame';
 
-/** The navy hero with a rounded sheet over it. In landscape the two stand side by side. */
+/**
+ * The navy hero with a rounded sheet over it. In landscape the two stand side by side.
+ * `children` have one position in the tree for both layouts, so a rotation keeps their state.
+ */
 export function HeroScreen({
   hero,
   footer,
@@ -17,55 +21,46 @@ export function HeroScreen({
 }: ScreenProps & { hero: ReactNode }) {
   const { colors, heroGradient } = useTheme();
   const { isLandscape, isWide } = useLayout();
+  const { top, left, right, bottom } = useScreenInsets();
+  const isSideBySide = isLandscape && isWide;
   const sheetColor = { backgroundColor: colors.background };
-
-  if (isLandscape && isWide) {
-    return (
-      <ScreenFrame>
-        <View style={styles.panes}>
-          <GradientBackground />
-          <View style={styles.heroPane}>
-            <Header {...headerProps} isOnHero />
-            <ScrollView contentContainerStyle={[styles.hero, styles.centered]}>{hero}</ScrollView>
-          </View>
-          <View style={[styles.sheetPane, sheetColor]}>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[
-                screenStyles.column,
-                screenStyles.content,
-                styles.paneContent,
-              ]}
-            >
-              {children}
-            </ScrollView>
-            <ScreenFooter>{footer}</ScreenFooter>
-          </View>
-        </View>
-      </ScreenFrame>
-    );
-  }
+  const sideInsets = { paddingLeft: left, paddingRight: right };
+  const headerPaneStyle = isSideBySide
+    ? [styles.heroPane, { paddingLeft: left }]
+    : [sideInsets, { backgroundColor: heroGradient[0] }];
+  const contentPaneStyle = isSideBySide
+    ? [styles.sheetPane, { marginTop: top + SPACING.base, paddingRight: right }]
+    : [styles.fill, sideInsets];
 
   return (
-    <ScreenFrame>
-      <View style={{ backgroundColor: heroGradient[0] }}>
+    <View style={[styles.fill, isSideBySide && styles.panes]}>
+      {isSideBySide && <GradientBackground />}
+      <View style={headerPaneStyle}>
         <Header {...headerProps} isOnHero />
+        {isSideBySide && (
+          <ScrollView contentContainerStyle={[styles.hero, styles.centered]}>{hero}</ScrollView>
+        )}
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
-        <View style={[styles.hero, isWide && styles.tallHero]}>
-          <GradientBackground />
-          {hero}
-        </View>
-        <View style={[styles.sheet, sheetColor]}>
-          <View style={[screenStyles.column, screenStyles.content]}>{children}</View>
-        </View>
-      </ScrollView>
-      <ScreenFooter>{footer}</ScreenFooter>
-    </ScreenFrame>
+      <View style={[contentPaneStyle, sheetColor, { paddingBottom: bottom }]}>
+        <ScreenScrollView contentContainerStyle={styles.page}>
+          {!isSideBySide && (
+            <View style={[styles.hero, styles.overlapped, isWide && styles.tallHero]}>
+              <GradientBackground />
+              {hero}
+            </View>
+          )}
+          <View style={[styles.sheet, sheetColor]}>
+            <View style={[screenStyles.column, screenStyles.content]}>{children}</View>
+          </View>
+        </ScreenScrollView>
+        <ScreenFooter>{footer}</ScreenFooter>
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   page: { flexGrow: 1 },
   hero: {
     alignItems: 'center',
@@ -73,22 +68,16 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingBottom: RADIUS.sheet + SPACING.base,
   },
+  overlapped: { marginBottom: -RADIUS.sheet },
   tallHero: { paddingTop: SPACING.xxl, paddingBottom: RADIUS.sheet + SPACING.xxl },
   sheet: {
     flexGrow: 1,
-    marginTop: -RADIUS.sheet,
     paddingTop: SPACING.base,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
   },
-  panes: { flex: 1, flexDirection: 'row' },
+  panes: { flexDirection: 'row' },
   heroPane: { flex: 4 },
   centered: { flexGrow: 1, justifyContent: 'center' },
-  sheetPane: {
-    flex: 5,
-    marginTop: SPACING.xxl,
-    borderTopLeftRadius: RADIUS.sheet,
-    overflow: 'hidden',
-  },
-  paneContent: { paddingTop: SPACING.base },
+  sheetPane: { flex: 5, borderTopLeftRadius: RADIUS.sheet, overflow: 'hidden' },
 });

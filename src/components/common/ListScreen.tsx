@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { StoreState } from '../../hooks/useAppStore';
+import { useScrollRestoration } from '../../navigation/ScrollRestoration';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { Divider } from './Divider';
@@ -9,7 +10,7 @@ import type { ScreenProps } from './Screen';
 import { ScreenFooter, ScreenFrame, screenStyles } from './ScreenFrame';
 import { StoreContent } from './StoreContent';
 
-interface ListScreenProps<Item> extends ScreenProps {
+export interface ListScreenProps<Item> extends ScreenProps {
   /** Supplies the loading and error states. */
   state: StoreState<unknown>;
   items: readonly Item[] | undefined;
@@ -38,6 +39,10 @@ export function ListScreen<Item>(props: ListScreenProps<Item>) {
     ...headerProps
   } = props;
   const { colors } = useTheme();
+  const listRef = useRef<FlatList<Item>>(null);
+  const restorationProps = useScrollRestoration(offset =>
+    listRef.current?.scrollToOffset({ offset, animated: false }),
+  );
 
   function renderRow(item: Item, index: number) {
     const edgeStyles = [
@@ -55,6 +60,8 @@ export function ListScreen<Item>(props: ListScreenProps<Item>) {
     <ScreenFrame>
       <Header {...headerProps} />
       <FlatList
+        ref={listRef}
+        {...restorationProps}
         data={items}
         keyExtractor={getKey}
         renderItem={({ item, index }) =>

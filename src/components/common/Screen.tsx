@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Header, type HeaderProps } from './Header';
-import { ScreenFooter, ScreenFrame, screenStyles } from './ScreenFrame';
+import { ScreenFooter, ScreenFrame, ScreenScrollView, screenStyles } from './ScreenFrame';
 
 export interface ScreenProps extends HeaderProps, PropsWithChildren {
   footer?: ReactNode;
@@ -17,8 +17,7 @@ export function Screen({
   return (
     <ScreenFrame>
       <Header {...headerProps} />
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
+      <ScreenScrollView
         contentContainerStyle={[
           screenStyles.column,
           screenStyles.content,
@@ -26,7 +25,7 @@ export function Screen({
         ]}
       >
         {children}
-      </ScrollView>
+      </ScreenScrollView>
       <ScreenFooter>{footer}</ScreenFooter>
     </ScreenFrame>
   );

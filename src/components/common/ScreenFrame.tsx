@@ -1,16 +1,14 @@
-import { NavigationRouteContext } from '@react-navigation/native';
-import { use, type PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useRef, type PropsWithChildren } from 'react';
+import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { useScreenInsets } from '../../hooks/useScreenInsets';
+import { useScrollRestoration } from '../../navigation/ScrollRestoration';
 import { SIZE, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 
 /** The background and the side and bottom insets of a screen. Header applies the top inset. */
 export function ScreenFrame({ children }: PropsWithChildren) {
   const { colors } = useTheme();
-  const { left, right, bottom } = useSafeAreaInsets();
-  // Inside the navigator, the tab bar covers the bottom inset.
-  const paddingBottom = use(NavigationRouteContext) ? 0 : bottom;
+  const { left, right, bottom } = useScreenInsets();
   return (
     <View
       style={{
@@ -18,11 +16,29 @@ export function ScreenFrame({ children }: PropsWithChildren) {
         backgroundColor: colors.background,
         paddingLeft: left,
         paddingRight: right,
-        paddingBottom,
+        paddingBottom: bottom,
       }}
     >
       {children}
     </View>
+  );
+}
+
+/** The main scroll view of a screen. */
+export function ScreenScrollView(
+  props: Pick<ScrollViewProps, 'contentContainerStyle' | 'children'>,
+) {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const restorationProps = useScrollRestoration(offset =>
+    scrollViewRef.current?.scrollTo({ y: offset, animated: false }),
+  );
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      keyboardShouldPersistTaps="handled"
+      {...restorationProps}
+      {...props}
+    />
   );
 }
 
