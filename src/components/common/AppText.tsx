@@ -8,6 +8,7 @@ interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   isCentered?: boolean;
+  'aria-live'?: 'polite';
 }
 
 export function AppText({
@@ -22,6 +23,8 @@ export function AppText({
   return (
     <Text
       android_hyphenationFrequency="normal"
+      // React Native maps aria-live on View only.
+      accessibilityLiveRegion={props['aria-live']}
       style={[
         TYPOGRAPHY[variant],
         { color: colors[color], textAlign: isCentered ? 'center' : 'left' },

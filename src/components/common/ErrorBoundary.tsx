@@ -1,6 +1,6 @@
 import { Component, type PropsWithChildren } from 'react';
 import { ErrorState } from './ErrorState';
-import { ScreenFrame } from './ScreenFrame';
+import { Screen } from './Screen';
 
 type ErrorBoundaryProps = PropsWithChildren<{ onError(error: unknown): void }>;
 
@@ -18,9 +18,9 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
   override render() {
     if (!this.state.hasError) return this.props.children;
     return (
-      <ScreenFrame>
+      <Screen title="Quillon">
         <ErrorState onRetry={() => this.setState({ hasError: false })} />
-      </ScreenFrame>
+      </Screen>
     );
   }
 }

@@ -1,8 +1,8 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import { use } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useLocale } from '../../hooks/useLocale';
 import { isTabName } from '../../navigation/tabs';
 import { SIZE, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -19,7 +19,7 @@ export interface HeaderProps {
 
 /** Outside the navigator, as in onboarding, there are no default actions. */
 function useDefaultActions(): Pick<HeaderProps, 'leadingAction' | 'actions'> {
-  const { t } = useLocale();
+  const { t } = useTranslation();
   const navigation = use(NavigationContext);
   const route = use(NavigationRouteContext);
   if (!navigation || !route) return {};

@@ -6,7 +6,7 @@ import {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { use, useEffect, useRef, type PropsWithChildren } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackHandler } from '../../hooks/useBackHandler';
@@ -63,14 +63,18 @@ export function Sheet({ title, isTitleHidden, onClose, children }: SheetProps) {
   const marginHorizontal = Math.max(0, (useLayout().width - MAX_SHEET_WIDTH) / 2);
 
   useEffect(() => {
+    Keyboard.dismiss();
     modalRef.current?.present();
     return registerSheet();
   }, [registerSheet]);
   useBackHandler(onClose);
 
+  // After an unmount, the library keeps the content on screen until it has slid away.
+  const isUnmounted = () => modalRef.current === null;
+
   function handleDismiss() {
     // The library also reports the dismissal that follows an unmount, when another sheet may be open.
-    if (modalRef.current) onClose();
+    if (!isUnmounted()) onClose();
   }
 
   return (
@@ -92,6 +96,8 @@ export function Sheet({ title, isTitleHidden, onClose, children }: SheetProps) {
         <View
           role="dialog"
           aria-label={title}
+          // The second tap of a double tap on Cancel would land on the button above it.
+          onStartShouldSetResponderCapture={isUnmounted}
           style={[styles.content, { paddingBottom: insets.bottom + SPACING.md }]}
         >
           {!isTitleHidden && (

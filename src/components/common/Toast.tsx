@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { RADIUS, SIZE, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { AppText } from './AppText';
@@ -20,6 +21,7 @@ function Snackbar({
   props: { action },
 }: ToastConfigParams<{ action?: ButtonAction }>) {
   const { colors } = useTheme();
+  useAnnouncement(isVisible ? (text1 ?? null) : null);
   if (!isVisible) return null;
 
   function handleAction() {
@@ -29,7 +31,7 @@ function Snackbar({
 
   return (
     <View style={[styles.snackbar, { backgroundColor: colors.toast }]}>
-      <AppText role="alert" aria-live="polite" color="onToast" style={styles.message}>
+      <AppText role="alert" color="onToast" style={styles.message}>
         {text1}
       </AppText>
       {action && (

@@ -3,7 +3,7 @@ import { I18nextProvider } from 'react-i18next';
 import { createI18n, resolveLanguageTag } from '../../i18n/createI18n';
 import { ThemeProvider } from '../../theme/ThemeProvider';
 import { ErrorState } from '../common/ErrorState';
-import { ScreenFrame } from '../common/ScreenFrame';
+import { Screen } from '../common/Screen';
 
 /** Shown when the database cannot be opened, so it follows the system's language and theme. */
 export function StartupFailure({ onRetry }: { onRetry(): void }) {
@@ -13,9 +13,9 @@ export function StartupFailure({ onRetry }: { onRetry(): void }) {
   return (
     <I18nextProvider i18n={i18n}>
       <ThemeProvider preference="system">
-        <ScreenFrame>
+        <Screen title="Quillon">
           <ErrorState message={i18n.t('common.error.startup')} onRetry={onRetry} />
-        </ScreenFrame>
+        </Screen>
       </ThemeProvider>
     </I18nextProvider>
   );
