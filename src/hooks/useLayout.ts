@@ -12,6 +12,8 @@ export function useLayout() {
     isWide: width / fontScale >= SIZE.column,
     /** A small phone or a large font: side-by-side content must stack. */
     isNarrow: width / fontScale < 350,
+    /** The font is so large that text needs the whole width. */
+    hasLargeText: width / fontScale < 270,
     isShort: height < 700,
     isLandscape: width > height,
   };

@@ -4,7 +4,12 @@ import { RADIUS, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { AppText } from './AppText';
 
-export function Badge({ label, tone }: { label: string; tone: Tone }) {
+export interface BadgeProps {
+  label: string;
+  tone: Tone;
+}
+
+export function Badge({ label, tone }: BadgeProps) {
   const { toneBackgrounds } = useTheme();
   return (
     <View style={[styles.badge, { backgroundColor: toneBackgrounds[tone] }]}>

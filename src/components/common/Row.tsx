@@ -4,6 +4,7 @@ import { useLayout } from '../../hooks/useLayout';
 import type { Tone } from '../../theme/colors';
 import { SPACING } from '../../theme/metrics';
 import { AppText } from './AppText';
+import { Badge, type BadgeProps } from './Badge';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
@@ -13,12 +14,16 @@ export interface RowProps {
   subtitle?: string;
   /** Emphasizes the subtitle as a status, such as "Needs permission". */
   subtitleTone?: Tone;
+  /** A muted line below the subtitle. */
+  detail?: string;
   icon?: IconName;
   tone?: Tone;
   /** Replaces the icon tile, for example with an AppIcon. */
   leading?: ReactNode;
   value?: string;
-  /** Passive content at the end, such as a Badge. */
+  /** On a narrow screen it moves below the text. */
+  badge?: BadgeProps | null;
+  /** Passive content at the end. */
   trailing?: ReactNode;
   /** A button of its own at the end. On a narrow screen it moves below the text. */
   action?: ReactNode;
@@ -44,6 +49,7 @@ export function Row({
 }: RowProps) {
   const { isNarrow } = useLayout();
   const hasChevron = props.hasChevron ?? Boolean(onPress && !control && !action);
+  const badge = props.badge && <Badge {...props.badge} />;
   const mainStyle = [styles.main, !isNarrow && styles.flexible];
   const content = (
     <>
@@ -59,13 +65,20 @@ export function Row({
             {subtitle}
           </AppText>
         ) : null}
+        {props.detail ? (
+          <AppText variant="caption" color="textMuted">
+            {props.detail}
+          </AppText>
+        ) : null}
         {props.children}
+        {isNarrow && badge && <View style={styles.badgeBelow}>{badge}</View>}
       </View>
       {value ? (
         <AppText variant="rowTitle" style={styles.value}>
           {value}
         </AppText>
       ) : null}
+      {!isNarrow && badge}
       {props.trailing}
       {hasChevron && <Icon name="chevron-right" color="textMuted" />}
     </>
@@ -108,6 +121,7 @@ const styles = StyleSheet.create({
   flexible: { flex: 1 },
   status: { fontWeight: '500' },
   value: { maxWidth: '40%', textAlign: 'right' },
+  badgeBelow: { alignItems: 'flex-start', marginTop: SPACING.xs },
   actionBeside: { paddingRight: SPACING.md, paddingVertical: SPACING.sm },
   actionBelow: { paddingHorizontal: SPACING.base, paddingBottom: SPACING.md },
 });

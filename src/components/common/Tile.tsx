@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import type { Tone } from '../../theme/colors';
 import { SPACING } from '../../theme/metrics';
 import { AppText } from './AppText';
@@ -19,8 +20,9 @@ interface TileProps {
 }
 
 export function Tile({ icon, tone, title, status = ' ', statusTone, onPress }: TileProps) {
+  const { hasLargeText } = useLayout();
   return (
-    <Card style={styles.card}>
+    <Card style={{ flexGrow: 1, flexBasis: hasLargeText ? '100%' : '40%' }}>
       <Touchable onPress={onPress} style={styles.content}>
         <IconTile icon={icon} tone={tone} />
         <View>
@@ -34,13 +36,12 @@ export function Tile({ icon, tone, title, status = ' ', statusTone, onPress }: T
   );
 }
 
-/** Lays out Tiles two to a row. */
+/** Lays out Tiles two to a row, or one with a large font. */
 export function TileGrid({ children }: PropsWithChildren) {
   return <View style={styles.grid}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  card: { flexGrow: 1, flexBasis: '40%' },
   content: { flexGrow: 1, gap: SPACING.sm, padding: 14 },
 });

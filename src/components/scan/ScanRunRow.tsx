@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useLocale } from '../../hooks/useLocale';
 import type { Tone } from '../../theme/colors';
 import type { ScanRun, ScanType } from '../../types/scan';
-import { AppText } from '../common/AppText';
 import type { IconName } from '../common/Icon';
 import { Row } from '../common/Row';
 import { getIncompleteReason } from './ScanVerdict';
@@ -45,11 +44,8 @@ export function ScanRunRow({ scanRun }: { scanRun: ScanRun }) {
       title={t(`scan.types.${scanRun.type}`)}
       subtitle={label}
       subtitleTone={tone}
+      detail={facts.join(' · ')}
       onPress={openRun}
-    >
-      <AppText variant="caption" color="textMuted">
-        {facts.join(' · ')}
-      </AppText>
-    </Row>
+    />
   );
 }

@@ -1,6 +1,5 @@
 import { useLocale } from '../../hooks/useLocale';
 import type { BlockedSite } from '../../types/webShield';
-import { AppText } from '../common/AppText';
 import { Row } from '../common/Row';
 import { getSiteDanger } from './sitePresentation';
 
@@ -16,11 +15,8 @@ export function BlockedSiteItem({ site, onPress }: { site: BlockedSite; onPress?
       title={site.label}
       subtitle={wasOpened ? `${dangerName} · ${t('webShield.blockedSites.opened')}` : dangerName}
       subtitleTone={tone}
+      detail={formatDateTime(site.detectedAt)}
       onPress={onPress}
-    >
-      <AppText variant="caption" color="textMuted">
-        {formatDateTime(site.detectedAt)}
-      </AppText>
-    </Row>
+    />
   );
 }

@@ -3,8 +3,8 @@ import { useLocale } from '../../hooks/useLocale';
 import { listChecks } from '../../services/wifi/wifiChecks';
 import type { WifiScan } from '../../types/wifi';
 import { AppText } from '../common/AppText';
+import { Row } from '../common/Row';
 import { Sheet, SheetRows } from '../common/Sheet';
-import { BadgeRow } from './BadgeRow';
 import { WifiCheckRow } from './WifiCheckRow';
 import { getOutcomeBadge } from './wifiPresentation';
 
@@ -15,7 +15,7 @@ export function RecentNetworkRow({ scan }: { scan: WifiScan }) {
   const badge = getOutcomeBadge(t, scan);
   return (
     <>
-      <BadgeRow
+      <Row
         icon="wifi"
         tone={badge.tone}
         title={name}

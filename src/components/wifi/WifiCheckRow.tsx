@@ -1,7 +1,6 @@
 import { useLocale } from '../../hooks/useLocale';
 import type { WifiCheck } from '../../services/wifi/wifiChecks';
-import type { RowProps } from '../common/Row';
-import { BadgeRow } from './BadgeRow';
+import { Row, type RowProps } from '../common/Row';
 import { CHECK_ICONS, CHECK_TONES } from './wifiPresentation';
 
 interface WifiCheckRowProps extends Pick<RowProps, 'subtitle' | 'subtitleTone' | 'onPress'> {
@@ -13,7 +12,7 @@ export function WifiCheckRow({ check, ...rowProps }: WifiCheckRowProps) {
   const { t } = useLocale();
   const tone = CHECK_TONES[status];
   return (
-    <BadgeRow
+    <Row
       icon={findingId === 'encryption.open' ? 'no-encryption' : CHECK_ICONS[name]}
       tone={tone}
       title={t(`wifi.checks.${name}`)}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useLocale } from '../../hooks/useLocale';
-import { BadgeRow } from './BadgeRow';
+import { Row } from '../common/Row';
 import { useWifiNetwork } from './useWifiNetwork';
 import { getOutcomeBadge } from './wifiPresentation';
 
@@ -10,7 +10,7 @@ export function WifiRow() {
   const { network, scan, status } = useWifiNetwork();
   const statusText = status ? t(`wifi.statuses.${status}`) : ' ';
   return (
-    <BadgeRow
+    <Row
       icon="wifi"
       title={t('wifi.title')}
       subtitle={network ? network.identity.ssid || t('wifi.currentNetwork') : statusText}

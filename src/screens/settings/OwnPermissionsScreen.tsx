@@ -1,5 +1,3 @@
-import { View } from 'react-native';
-import { Badge } from '../../components/common/Badge';
 import { Button } from '../../components/common/Button';
 import { Notice } from '../../components/common/Notice';
 import { Row } from '../../components/common/Row';
@@ -8,17 +6,14 @@ import { Screen } from '../../components/common/Screen';
 import { PERMISSION_ICONS } from '../../components/permissions/permissionPresentation';
 import { PermissionRow } from '../../components/permissions/PermissionRow';
 import { useAction } from '../../hooks/useAction';
-import { useLayout } from '../../hooks/useLayout';
 import { useLocale } from '../../hooks/useLocale';
 import { usePermission } from '../../hooks/usePermission';
 import { useServices } from '../../hooks/useServices';
-import { SPACING } from '../../theme/metrics';
 import { OWN_PACKAGE_NAME } from '../../types/apps';
 import { PERMISSION_KINDS, type PermissionKind } from '../../types/permissions';
 
 function GrantRow({ kind }: { kind: PermissionKind }) {
   const { t } = useLocale();
-  const { isNarrow } = useLayout();
   const { isGranted } = usePermission(kind);
   const rowProps = {
     icon: PERMISSION_ICONS[kind],
@@ -26,14 +21,7 @@ function GrantRow({ kind }: { kind: PermissionKind }) {
     subtitle: t(`permissions.kinds.${kind}.purpose`),
   };
   if (!isGranted) return <PermissionRow {...rowProps} kind={kind} />;
-
-  const badge = <Badge label={t('permissions.granted')} tone="success" />;
-  if (!isNarrow) return <Row {...rowProps} trailing={badge} />;
-  return (
-    <Row {...rowProps}>
-      <View style={{ alignSelf: 'flex-start', marginTop: SPACING.xs }}>{badge}</View>
-    </Row>
-  );
+  return <Row {...rowProps} badge={{ label: t('permissions.granted'), tone: 'success' }} />;
 }
 
 /** Quillon's own permissions. Those of other apps are on the Privacy tab. */
