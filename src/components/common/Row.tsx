@@ -20,6 +20,7 @@ export interface RowProps {
   tone?: Tone;
   /** Replaces the icon tile, for example with an AppIcon. */
   leading?: ReactNode;
+  /** With a large font it moves below the text. */
   value?: string;
   /** On a narrow screen it moves below the text. */
   badge?: BadgeProps | null;
@@ -47,10 +48,10 @@ export function Row({
   onPress,
   ...props
 }: RowProps) {
-  const { isNarrow } = useLayout();
+  const { isNarrow, hasLargeText } = useLayout();
   const hasChevron = props.hasChevron ?? Boolean(onPress && !control && !action);
   const badge = props.badge && <Badge {...props.badge} />;
-  const mainStyle = [styles.main, !isNarrow && styles.flexible];
+  const mainStyle = [styles.main, !isNarrow && (action ? styles.besideAction : styles.flexible)];
   const content = (
     <>
       {props.leading ?? (icon && <IconTile icon={icon} tone={props.tone} />)}
@@ -70,10 +71,11 @@ export function Row({
             {props.detail}
           </AppText>
         ) : null}
+        {value && hasLargeText ? <AppText variant="rowTitle">{value}</AppText> : null}
         {props.children}
         {isNarrow && badge && <View style={styles.badgeBelow}>{badge}</View>}
       </View>
-      {value ? (
+      {value && !hasLargeText ? (
         <AppText variant="rowTitle" style={styles.value}>
           {value}
         </AppText>
@@ -119,6 +121,7 @@ const styles = StyleSheet.create({
     paddingVertical: 11,
   },
   flexible: { flex: 1 },
+  besideAction: { flex: 1, paddingRight: SPACING.sm },
   status: { fontWeight: '500' },
   value: { maxWidth: '40%', textAlign: 'right' },
   badgeBelow: { alignItems: 'flex-start', marginTop: SPACING.xs },

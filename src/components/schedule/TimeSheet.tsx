@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useLocale } from '../../hooks/useLocale';
 import { Button } from '../common/Button';
+import { OptionGrid } from '../common/OptionGrid';
 import { Sheet } from '../common/Sheet';
-import { OptionGrid } from './OptionGrid';
 import { useScheduleFormatters } from './useScheduleFormatters';
 
 const HOURS = Array.from({ length: 24 }, (_, hour) => String(hour).padStart(2, '0'));

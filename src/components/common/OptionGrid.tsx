@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SIZE, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
-import { AppText } from '../common/AppText';
-import { SectionLabel } from '../common/SectionLabel';
-import { Touchable } from '../common/Touchable';
+import { AppText } from './AppText';
+import { SectionLabel } from './SectionLabel';
+import { Touchable } from './Touchable';
 
 interface OptionGridProps {
   label: string;
