@@ -41,6 +41,8 @@ export interface AppLockGateway {
   /** The package names are persisted. The deadlines end with the process. */
   saveCoverPolicy(policy: CoverPolicy): Promise<void>;
   getLockedPackageNames(): Promise<string[]>;
+  /** The default phone app, and the preinstalled one, which shows emergency calls. */
+  getDialerPackageNames(): Promise<string[]>;
 }
 
 export interface Biometrics {

@@ -2,7 +2,9 @@ import type { CoverPolicy } from '../../../src/types/appLock';
 import type { FakeCore } from '../createFakeCore';
 import type { FakeOverlayGateway } from './createFakeOverlayGateway';
 
-/** Mirrors VisibleApps.kt, LockEnforcer.kt and CoverDecider.kt. */
+export const DIALER_PACKAGE_NAME = 'com.example.phone';
+
+/** Mirrors VisibleApps.kt, LockEnforcer.kt and CoverDecider.kt. With no window transitions, it needs no EXIT_DELAY_MS. */
 export function createFakeAppLockGateway(core: FakeCore, overlayGateway: FakeOverlayGateway) {
   const { display, appProcess, permissionGateway, backgroundGateway, clock } = core;
   const storedPolicy = core.state.defineSection('coverPolicy', {
@@ -75,6 +77,7 @@ export function createFakeAppLockGateway(core: FakeCore, overlayGateway: FakeOve
     },
 
     getLockedPackageNames: async () => storedPolicy.lockedPackageNames,
+    getDialerPackageNames: async () => [DIALER_PACKAGE_NAME],
 
     isCoverVisible: () => coveredPackageNames.length > 0,
 

@@ -25,6 +25,7 @@ export function createAppLockAdapters(): AppLockDeviceDependencies {
       saveCoverPolicy: ({ lockedPackageNames, transientPackageNames, unlockDeadlines }) =>
         NativeAppLock.saveCoverPolicy(lockedPackageNames, transientPackageNames, unlockDeadlines),
       getLockedPackageNames: () => NativeAppLock.getLockedPackageNames(),
+      getDialerPackageNames: () => NativeAppLock.getDialerPackageNames(),
     },
     biometrics: createBiometrics(),
     deviceCredential: NativeDeviceCredential,

@@ -7,6 +7,7 @@ export interface Spec extends TurboModule {
     unlockDeadlines: { packageName: string; deadlineMs: number }[],
   ): Promise<void>;
   getLockedPackageNames(): Promise<string[]>;
+  getDialerPackageNames(): Promise<string[]>;
 }
 
 export default TurboModuleRegistry.getEnforcing<Spec>('QuillonAppLock');

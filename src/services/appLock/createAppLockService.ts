@@ -6,7 +6,7 @@ import type { LockSecretService } from './createLockSecretService';
 import { canEnforceLocks, canPollUsageEvents } from './lockPermissions';
 import { TRANSIENT_PACKAGE_NAMES } from './systemPackages';
 
-/** The deadline of an unlocked app that is still on the screen. Kotlin reads it as a Long. */
+/** The deadline of an unlocked app that is still on the screen. CoverDecider.kt has the same value. */
 const NO_DEADLINE_MS = Number.MAX_SAFE_INTEGER;
 
 interface AppLockDependencies extends Pick<
@@ -100,6 +100,8 @@ export function createAppLockService(dependencies: AppLockDependencies) {
     async handleScreenOff() {
       isScreenOn = false;
       updateDeadlines([]);
+      // A later relock must start no overlay, because a call can be in front of the app by then.
+      visiblePackageNames = visiblePackageNames.filter(isLocked);
       await enforceLocks();
     },
 

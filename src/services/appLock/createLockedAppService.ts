@@ -6,6 +6,18 @@ import { TAMPER_PACKAGE_NAMES, TRANSIENT_PACKAGE_NAMES } from './systemPackages'
 
 type AppName = Pick<LockedApp, 'packageName' | 'label'>;
 
+type LockedAppDependencies = Pick<
+  ServiceContext,
+  | 'appInventory'
+  | 'appLockGateway'
+  | 'apps'
+  | 'changes'
+  | 'clock'
+  | 'database'
+  | 'diagnostics'
+  | 'mainActivityGateway'
+>;
+
 export type LockedAppService = ReturnType<typeof createLockedAppService>;
 
 function createUnlabelledApps(packageNames: string[]): AppName[] {
@@ -13,18 +25,9 @@ function createUnlabelledApps(packageNames: string[]): AppName[] {
 }
 
 /** Which apps have a lock. A lock outlasts its app, so reinstalling the app does not remove it. */
-export function createLockedAppService({
-  database,
-  appInventory,
-  appLockGateway,
-  apps,
-  changes,
-  clock,
-  diagnostics,
-}: Pick<
-  ServiceContext,
-  'database' | 'appInventory' | 'appLockGateway' | 'apps' | 'changes' | 'clock' | 'diagnostics'
->) {
+export function createLockedAppService(dependencies: LockedAppDependencies) {
+  const { appInventory, appLockGateway, apps, changes, clock, database } = dependencies;
+  const { diagnostics, mainActivityGateway } = dependencies;
   const repository = createLockedAppRepository(database);
   const lockedPackageNames = new Set<string>();
 
@@ -40,17 +43,18 @@ export function createLockedAppService({
     changes.emit('lockedApps');
   }
 
-  function isLockable({ packageName, hasLauncherIcon }: InstalledApp): boolean {
-    if (packageName === OWN_PACKAGE_NAME || TRANSIENT_PACKAGE_NAMES.includes(packageName))
-      return false;
-    return (
-      hasLauncherIcon ||
-      lockedPackageNames.has(packageName) ||
-      TAMPER_PACKAGE_NAMES.includes(packageName)
-    );
-  }
-
   async function listLockableApps() {
+    const exemptPackageNames = [
+      OWN_PACKAGE_NAME,
+      ...TRANSIENT_PACKAGE_NAMES,
+      // A lockout must never prevent a call, and Back on a lock screen leads to the launcher.
+      ...(await appLockGateway.getDialerPackageNames()),
+      mainActivityGateway.getLauncherPackageName(),
+    ];
+    const isLockable = ({ packageName, hasLauncherIcon }: InstalledApp) =>
+      lockedPackageNames.has(packageName) ||
+      TAMPER_PACKAGE_NAMES.includes(packageName) ||
+      (hasLauncherIcon && !exemptPackageNames.includes(packageName));
     return (await apps.listApps()).filter(isLockable).map(({ packageName, label }) => ({
       packageName,
       label,

@@ -8,7 +8,7 @@ export const TAMPER_PACKAGE_NAMES = [
   'com.miui.securitycenter',
 ];
 
-/** The shade, permission dialogs, share sheet and photo picker. Seeing one is not leaving an app. */
+/** The shade, the share sheet, the photo picker and system dialogs. Seeing one is not leaving an app. */
 export const TRANSIENT_PACKAGE_NAMES = [
   'android',
   'com.android.systemui',
@@ -17,6 +17,7 @@ export const TRANSIENT_PACKAGE_NAMES = [
   'com.android.permissioncontroller',
   'com.google.android.permissioncontroller',
   'com.lbe.security.miui',
+  'com.google.android.gms',
   'com.android.photopicker',
   'com.google.android.photopicker',
   'com.android.providers.media.module',

@@ -167,6 +167,7 @@ describe('an unlocked app does not relock', () => {
     { cause: 'the notification shade', packageNames: ['com.android.systemui'] },
     { cause: 'a shade that hides every window', packageNames: [] },
     { cause: 'a permission dialog', packageNames: ['com.google.android.permissioncontroller'] },
+    { cause: 'a location or sign-in dialog', packageNames: ['com.google.android.gms'] },
     { cause: 'the share sheet', packageNames: ['com.android.intentresolver'] },
     { cause: 'a rotation', packageNames: [GALLERY] },
   ])('after $cause', async ({ packageNames }) => {
@@ -243,4 +244,17 @@ it('relocks on time although the clock is set back', async () => {
   await app.showApps(GALLERY);
 
   expect(await app.getPromptedApp()).toBe(GALLERY);
+});
+
+it('starts no overlay when the screen turns off again during a call over the keyguard', async () => {
+  const { phone, openAndUnlockApp } = await createLockedPhone({ relockSeconds: 60 });
+  await openAndUnlockApp(GALLERY);
+  await phone.display.setScreenOn(false);
+  phone.clock.advanceTime(60_000);
+
+  // Over the keyguard, Kotlin reports no visible app.
+  await phone.appProcess.sendDeviceEvent({ type: 'screenOn' });
+  await phone.appProcess.sendDeviceEvent({ type: 'screenOff' });
+
+  expect(phone.overlayGateway.isOverlayVisible()).toBe(false);
 });

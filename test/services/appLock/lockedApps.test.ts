@@ -1,3 +1,4 @@
+import { DIALER_PACKAGE_NAME } from '../../../dev/fakes/appLock/createFakeAppLockGateway';
 import { createLockedAppRepository } from '../../../src/db/lockedAppRepository';
 import { OWN_PACKAGE_NAME } from '../../../src/types/apps';
 import {
@@ -26,6 +27,19 @@ describe('the list of locks', () => {
       'Notes',
       'Settings',
     ]);
+  });
+
+  it.each([
+    { label: 'Phone', packageName: DIALER_PACKAGE_NAME },
+    { label: 'Launcher', packageName: LAUNCHER },
+  ])('does not offer $label, which a call needs during a lockout', async app => {
+    const { phone, services } = await createLockedPhone();
+    phone.appInventory.installApp(app);
+    services.apps.invalidateApps();
+
+    const apps = await services.lockedApps.listLockableApps();
+
+    expect(apps).not.toContainEqual(expect.objectContaining(app));
   });
 
   it('adds Settings and the installer on request', async () => {
