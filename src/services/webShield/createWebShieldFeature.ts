@@ -18,6 +18,10 @@ export function createWebShieldFeature(context: ServiceContext) {
       accessibilityConnectionChanged: permissions.refreshGrants,
       urlBarsChanged: event => webShield.checkUrlBars(event.urlBars),
       visibleAppsChanged: event => webShield.handleVisibleAppsChanged(event.packageNames),
+      // During a switch gesture the overlay stays resumed, so Kotlin skips a start that the page needs.
+      async overlayActivityChanged({ isVisible }) {
+        if (!isVisible) await webShield.checkVisiblePages();
+      },
       screenOff: webShield.clearAllowedSites,
       // With no lock screen, no window changes when the screen turns on again.
       screenOn: webShield.checkVisiblePages,

@@ -58,7 +58,7 @@ export function createWebShieldService(dependencies: WebShieldDependencies) {
     return parsePages(await browserGateway.readUrlBars()).some(page => isSamePage(page, visit));
   }
 
-  /** Android drops the start of an Activity while an app is pinned, and some vendors always do. */
+  /** The block page cannot cover a pinned browser or a pop-up window, and some vendors never start it. */
   async function exitWithoutBlockPage(visit: Visit) {
     const { i18n, notifications } = dependencies;
     if (automaticallyExitedVisits.has(visit) || !(await isPageVisible(visit)))
@@ -81,8 +81,8 @@ export function createWebShieldService(dependencies: WebShieldDependencies) {
     await overlay.showContent('blockPage');
     await blockRecorder.recordBlock(dangerousVisit);
     const { visit } = dangerousVisit;
-    const isHandled = () =>
-      block !== dangerousVisit || !visiblePackageNames.includes(visit.packageName);
+    const isHandled = async () =>
+      block !== dangerousVisit || (overlay.isVisible() && !(await isPageVisible(visit)));
     if (!(await waitUntil(isHandled, BLOCK_PAGE_TIMEOUT_MS))) await exitWithoutBlockPage(visit);
   }
 

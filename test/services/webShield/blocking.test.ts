@@ -111,17 +111,29 @@ describe('the reputation lookup', () => {
     expect(isBlockPageVisible()).toBe(false);
   });
 
-  it('holds a verdict that arrives behind another app until the browser returns', async () => {
-    const { phone, visitUrl, showApp, isBlockPageVisible } = await createShieldTestApp();
-    phone.urlReputationService.setLatency(1000);
-    await visitUrl(REPORTED_URL);
+  describe('with a verdict that arrives behind another app', () => {
+    async function receiveVerdictOnLauncher() {
+      const app = await createShieldTestApp();
+      app.phone.urlReputationService.setLatency(1000);
+      await app.visitUrl(REPORTED_URL);
+      await app.showApp(LAUNCHER_PACKAGE_NAME);
+      await jest.advanceTimersByTimeAsync(2000);
+      return app;
+    }
 
-    await showApp(LAUNCHER_PACKAGE_NAME);
-    await jest.advanceTimersByTimeAsync(2000);
-    expect(isBlockPageVisible()).toBe(false);
+    it('does not cover that app', async () => {
+      const { isBlockPageVisible } = await receiveVerdictOnLauncher();
 
-    await showApp(BROWSER_PACKAGE_NAME);
-    expect(isBlockPageVisible()).toBe(true);
+      expect(isBlockPageVisible()).toBe(false);
+    });
+
+    it('blocks the page when the browser returns', async () => {
+      const { showApp, isBlockPageVisible } = await receiveVerdictOnLauncher();
+
+      await showApp(BROWSER_PACKAGE_NAME);
+
+      expect(isBlockPageVisible()).toBe(true);
+    });
   });
 
   it('does not extend a verdict to another path of the host', async () => {
@@ -216,6 +228,32 @@ describe('the shield', () => {
 
     expect(isBlockPageVisible()).toBe(true);
   });
+
+  it('blocks the page after a start that was skipped during a switch gesture', async () => {
+    const { phone, visitUrl, isBlockPageVisible } = await createShieldTestApp();
+    jest.spyOn(phone.overlayGateway, 'showOverlay').mockResolvedValueOnce();
+    await visitUrl(LISTED_URL);
+
+    void phone.appProcess.sendDeviceEvent({ type: 'overlayActivityChanged', isVisible: false });
+    await flushPromises();
+
+    expect(isBlockPageVisible()).toBe(true);
+  });
+
+  it('leaves a page that stays visible beside the block page', async () => {
+    const { phone, visitUrl } = await createShieldTestApp();
+    jest
+      .spyOn(phone.browserGateway, 'readUrlBars')
+      .mockImplementation(async () => [
+        { packageName: BROWSER_PACKAGE_NAME, text: phone.browser.getUrlBarText() },
+      ]);
+    await visitUrl(ORDINARY_URL);
+    await visitUrl(LISTED_URL);
+
+    await jest.advanceTimersByTimeAsync(3000);
+
+    expect(phone.browser.getCurrentUrl()).toBe(ORDINARY_URL);
+  });
 });
 
 describe('when Android does not start the block page', () => {
@@ -227,12 +265,19 @@ describe('when Android does not start the block page', () => {
     return app;
   }
 
-  it('the shield leaves the page and says so in a notification', async () => {
+  it('the shield leaves the page', async () => {
     const { phone } = await createPinnedApp();
 
     await jest.advanceTimersByTimeAsync(3000);
 
     expect(phone.browser.getCurrentUrl()).toBe(ORDINARY_URL);
+  });
+
+  it('the shield names the site in a notification', async () => {
+    const { phone } = await createPinnedApp();
+
+    await jest.advanceTimersByTimeAsync(3000);
+
     expect(phone.notificationGateway.getPostedNotifications()).toMatchObject([
       { body: expect.stringContaining('harbor-bank.login.example') },
     ]);
