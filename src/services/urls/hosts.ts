@@ -1,9 +1,16 @@
+import { parse as parseDomain } from 'tldts';
 import { parseWebUrl } from './webUrl';
 
 const URL_DELIMITER = /[\s/\\?#@]/;
 const IPV4_ADDRESS = /^\d+\.\d+\.\d+\.\d+$/;
 const IPV6_ADDRESS = /^\[?([\da-f.]*:[\da-f:.]*)(?:%[\w.-]+)?\]?$/i;
 const IPV4_MAPPED_ADDRESS = /^\[::ffff:([\da-f]{1,4}):([\da-f]{1,4})\]$/;
+const RESERVED_SUFFIX = /\.(?:example|invalid|test)$/;
+
+export function hasKnownSuffix(hostname: string): boolean {
+  if (RESERVED_SUFFIX.test(hostname)) return true;
+  return parseDomain(hostname, { extractHostname: false }).isIcann === true;
+}
 
 export function removeTrailingDots(hostname: string): string {
   let endIndex = hostname.length;

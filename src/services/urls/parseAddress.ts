@@ -1,6 +1,5 @@
-import { parse as parseDomain } from 'tldts';
 import { removeBidiControls } from '../../utils/text';
-import { removeTrailingDots } from './hosts';
+import { hasKnownSuffix, removeTrailingDots } from './hosts';
 import { hasPrivateSuffix } from './isPrivateHost';
 import { parseWebUrl, type WebUrl } from './webUrl';
 
@@ -11,7 +10,6 @@ const OTHER_SCHEME = /^[a-z][\w+.-]*:\/\//i;
 const EMAIL_ADDRESS = /^(?:mailto:)?[^:/?#@]*@[^/]*$/i;
 const NUMERIC_HOST = /^[\d.]+$/;
 const FOUR_PART_HOST = /^(?:[^./?#]+\.){3}[^./?#]/;
-const RESERVED_SUFFIX = /\.(?:example|invalid|test)$/;
 
 export function removeInvisibleCharacters(text: string): string {
   return removeBidiControls(text).replace(INVISIBLE_CHARACTERS, '');
@@ -19,11 +17,6 @@ export function removeInvisibleCharacters(text: string): string {
 
 export function hasWebScheme(text: string): boolean {
   return WEB_SCHEME.test(text);
-}
-
-function hasKnownSuffix(hostname: string): boolean {
-  if (RESERVED_SUFFIX.test(hostname)) return true;
-  return parseDomain(hostname, { extractHostname: false }).isIcann === true;
 }
 
 /** Tells an address with no scheme from a word that also parses as one, such as "node.js" or "3.14". */

@@ -2,12 +2,14 @@ import type { Definitions } from '../../types/definitions';
 import type { UrlCheckResult, UrlDetection } from '../../types/webShield';
 import { runWithTimeout } from '../../utils/cancellation';
 import type { ServiceContext } from '../serviceContext';
+import { hasKnownSuffix, isIpAddress } from '../urls/hosts';
 import { isPrivateHost } from '../urls/isPrivateHost';
 import { listHostCandidates } from '../urls/listHostCandidates';
 import { serializeWebUrl, type WebUrl } from '../urls/webUrl';
 
 const LOOKUP_TIMEOUT_MS = 2000;
 const LOOKUP_FAILED: UrlCheckResult = { status: 'unchecked', reason: 'lookupFailed' };
+const PRIVATE_HOST: UrlCheckResult = { status: 'unchecked', reason: 'privateHost' };
 
 /** The reply of the reputation service has no name or category. */
 const REPUTATION_DETECTION: UrlDetection = {
@@ -55,7 +57,7 @@ export function createUrlChecker({
   return {
     /** Never rejects: `noKnownThreat` needs an answer from both sources, and a failure is `unchecked`. */
     async checkUrl(url: WebUrl, signal?: AbortSignal): Promise<UrlCheckResult> {
-      if (isPrivateHost(url.hostname)) return { status: 'unchecked', reason: 'privateHost' };
+      if (isPrivateHost(url.hostname)) return PRIVATE_HOST;
 
       function handleFailure(error: unknown) {
         if (!signal?.aborted) diagnostics.recordError('webShield.checkUrl', error);
@@ -64,6 +66,8 @@ export function createUrlChecker({
 
       const localResult = await checkDefinitions(url.hostname).catch(handleFailure);
       if (localResult.status === 'dangerous') return localResult;
+      // A private network can use any suffix outside the public DNS, as in "wiki.acme".
+      if (!isIpAddress(url.hostname) && !hasKnownSuffix(url.hostname)) return PRIVATE_HOST;
       const remoteResult = await runWithTimeout(
         lookupSignal => checkReputation(url, lookupSignal),
         LOOKUP_TIMEOUT_MS,

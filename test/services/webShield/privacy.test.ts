@@ -22,6 +22,7 @@ describe('requests', () => {
   it.each([
     '192.168.1.1/admin',
     'nas.local/photos',
+    'wiki.acme/salaries',
     '[fd00::1]',
     'rash on left arm',
     'about:blank',
