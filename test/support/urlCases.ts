@@ -32,6 +32,7 @@ export const URL_BAR_ADDRESSES: [text: string, expectedUrl: string][] = [
   ['bank.example/a/../login', 'https://bank.example/login'],
   ['forum.example/health my symptoms', 'https://forum.example/health'],
   [' bank.example/login. Suchen oder Adresse eingeben', 'https://bank.example/login'],
+  ['https://shop.example?q=red shoes', 'https://shop.example/'],
   ['blob:https://evil.test/7d1f', 'https://evil.test/7d1f'],
 ];
 
@@ -82,6 +83,16 @@ export const MESSAGES_WITH_LINKS: [message: string, expectedAddresses: string[]]
   ['<a href="https://b.example">a.example</a>', ['https://b.example/', 'https://a.example/']],
   ['https://a.example,https://b.example', ['https://a.example/', 'https://b.example/']],
   ['https://a.example,then reply', ['https://a.example/']],
+  ['https://a.example,b.example', ['https://a.example/', 'https://b.example/']],
+  ['https://a.example—today', ['https://a.example/']],
+  ['https://a.example(secure)', ['https://a.example/']],
+  ['https://a.example‼️', ['https://a.example/']],
+  ['https://a.example⏰today', ['https://a.example/']],
+  ['`https://a.example`', ['https://a.example/']],
+  ['<https://a.example|Your bank>', ['https://a.example/']],
+  ['请点击https://a.example。谢谢', ['https://a.example/']],
+  ['https://a.example/x（公式）', ['https://a.example/x']],
+  ['-a.example\n_b.example_', ['https://a.example/', 'https://b.example/']],
   ['_https://a.example_ or *b.example*', ['https://a.example/', 'https://b.example/']],
   [
     '👉https://a.example👈 „bücher.example“',

@@ -1,15 +1,22 @@
 import { hasWebScheme, parseAddress, removeInvisibleCharacters } from './parseAddress';
 import { serializeWebUrl, type WebUrl } from './webUrl';
 
-/** What ends a link besides white space: quotes, Markdown's "](", emoji, and a comma before the next link. */
+/** What ends a link besides white space: quotes, CJK punctuation, Markdown's "](", emoji, and a comma before the next link. */
 const LINK_SEPARATOR =
-  /[<>"“”„«»]|\]\(|[\u2190-\u21ff\u2500-\u2bff]|\ufe0f|[\ud83c-\ud83e][\udc00-\udfff]|[,;|](?=https?:\/\/)/gi;
+  /[<>"`“”„«»‼⁉，、；！？（）\u3008-\u3011]|。(?!\w)|\]\(|[\u2190-\u23ff\u2500-\u2bff]|\ufe0f|[\ud83c-\ud83e][\udc00-\udfff]|[,;|](?=https?:\/\/)/gi;
 // "@" keeps an email address in one piece, so that parseAddress can reject it.
 const LABEL_CHARACTER = String.raw`[\w@+\u00c0-\u1fff-]`;
 const BARE_HOST = String.raw`(?<!${LABEL_CHARACTER})${LABEL_CHARACTER}+(?:\.(?!https?:)${LABEL_CHARACTER}+)+`;
-const LINK = new RegExp(String.raw`https?://\S+|${BARE_HOST}(?::\d+)?(?:[/?#]\S*)?`, 'gi');
-/** In "https://a.example,then", the sentence goes on with no space. Before "@" it would be a user name. */
-const TEXT_AFTER_HOST = /^(https?:\/\/[^/?#]*\.[\w-]+)[,;!)'’][^./?#@]*$/i;
+const CREDENTIALS = String.raw`[^\s/?#\\]*@`;
+/** It ends at punctuation, because a sentence can go on with no space, as in "https://a.example,then". */
+const HOST = String.raw`\[[\da-f:.]+\]|[^\s/?#\\:,;!|'’()[\]{}–—…]+`;
+const PORT_AND_PATH = String.raw`(?::\d+)?(?:[/?#\\]\S*)?`;
+const LINK = new RegExp(
+  `(?:https?://(?:${CREDENTIALS})?(?:${HOST})?|${BARE_HOST})${PORT_AND_PATH}`,
+  'gi',
+);
+/** A list bullet, or the start of italics in a messenger. */
+const LEADING_MARKUP = /^[-_]+/;
 const EMBEDDED_URL = /(?<==)https?(?::\/\/|%3a%2f%2f)[^&]+/gi;
 const SENTENCE_PUNCTUATION = ".,;:!?…'‘’*_~";
 const OPENING_BRACKETS: Record<string, string> = { ')': '(', ']': '[', '}': '{' };
@@ -55,7 +62,7 @@ function listEmbeddedLinks({ url }: Link): Link[] {
 export function extractLinks(message: string): Link[] {
   const text = removeInvisibleCharacters(message).replace(LINK_SEPARATOR, ' ');
   const links = (text.match(LINK) ?? [])
-    .map(match => trimTrailingPunctuation(match).replace(TEXT_AFTER_HOST, '$1'))
+    .map(match => trimTrailingPunctuation(match).replace(LEADING_MARKUP, ''))
     .flatMap(parseLink)
     .flatMap(link => [link, ...listEmbeddedLinks(link)]);
   return [...new Map(links.map(link => [link.address, link])).values()];

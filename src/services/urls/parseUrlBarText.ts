@@ -1,7 +1,7 @@
 import { parseAddress, removeInvisibleCharacters } from './parseAddress';
 import type { WebUrl } from './webUrl';
 
-const PATH_START = /[^:/]\//;
+const END_OF_HOST = /[^:/]\/|[?#]./;
 /** A blob URL shows content of the site whose address follows the prefix. */
 const BLOB_PREFIX = /^blob:(?=https?:)/i;
 const QUERY_OR_FRAGMENT = /[?#].*/;
@@ -12,8 +12,8 @@ function findAddressWord(text: string): string | null {
   if (secondWord === undefined) return firstWord;
   // Firefox's Compose toolbar describes itself as " <address>. <localized hint>".
   if (firstWord.endsWith('.')) return firstWord.slice(0, -1);
-  // A browser can show a space in a path unescaped.
-  return PATH_START.test(firstWord) ? firstWord : null;
+  // A browser can show a space in a path or query unescaped.
+  return END_OF_HOST.test(firstWord) ? firstWord : null;
 }
 
 /** Returns the page that a URL bar shows, with no query. Returns null for a search, hint or internal page. */
