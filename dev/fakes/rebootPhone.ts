@@ -1,7 +1,7 @@
 import type { FakePhone } from './createFakePhone';
 
 /** Mirrors a reboot and BootReceiver.kt. Resolves with the services of the app's new process. */
-export async function rebootPhone({
+export function rebootPhone({
   appProcess,
   backgroundGateway,
   clock,
@@ -11,6 +11,5 @@ export async function rebootPhone({
   notificationGateway.clearNotifications();
   clock.restartUptime();
   backgroundGateway.restoreService();
-  await appProcess.sendDeviceEvent({ type: 'deviceBooted' });
   return appProcess.getServices();
 }

@@ -1,6 +1,6 @@
 import type { LaunchEvent } from './launch';
 
-/** `stopped` means that protection is on, but Android refused to start ProtectionService. */
+/** `stopped` means that protection is on, but ProtectionService or a monitor could not start. */
 export type RealtimeStatus = 'off' | 'running' | 'stopped';
 
 /** One version of an app or a download that real-time protection no longer treats as new. */
@@ -14,7 +14,6 @@ export interface KnownItem {
 }
 
 export type RealtimeEvent =
-  | { type: 'deviceBooted' }
   | { type: 'packageMonitorStarted' }
   | { type: 'packageChanged'; packageName: string }
   | { type: 'packageRemoved'; packageName: string }
