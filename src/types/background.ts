@@ -13,7 +13,7 @@ export interface BackgroundGateway {
   /** Keeps timers and the CPU running until `endTask`. A long task also holds the foreground service. */
   beginTask(isLong: boolean): Promise<BackgroundTask>;
   endTask(taskId: number): Promise<void>;
-  /** The choice survives a reboot. Resolves with false if Android refused to start the service. */
+  /** The choice survives a reboot. Resolves with false if the service or the monitor could not start. */
   setMonitorEnabled(name: MonitorName, isEnabled: boolean): Promise<boolean>;
   /** Stores the texts of the service's notification, which Android cannot translate to the app's language. */
   setNotificationTexts(channelName: string, title: string): Promise<void>;
