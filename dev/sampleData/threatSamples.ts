@@ -38,8 +38,9 @@ export function installMaliciousApp(phone: FakePhone) {
 
 export function installThreatSamples(phone: FakePhone) {
   const nowMs = phone.clock.getNow().getTime();
+  // Older than the downloads that real-time protection checks at once, so the first scan finds it.
   phone.fileSystem.writeFile(`${DOWNLOADS_PATH}/eicar.com`, buildEicarText(), {
-    modifiedAtMs: nowMs - 2 * DAY_MS,
+    modifiedAtMs: nowMs - 300 * DAY_MS,
   });
   installSampleApp(phone, 'Sync Helper', 'sync', '#64748B', {
     hasLauncherIcon: false,

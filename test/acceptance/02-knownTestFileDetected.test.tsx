@@ -20,6 +20,15 @@ it('notifies about the test file and lists it with high severity within 10 s', a
   expect(screen.getByText('High')).toBeOnTheScreen();
 });
 
+it('detects a test file that was in Downloads before Quillon was installed', async () => {
+  const { phone, services } = await createTestApp({ preparePhone: downloadEicar });
+
+  await advanceToDeadline();
+
+  expect(phone.notificationGateway.getVisibleNotifications()).toMatchObject([{ kind: 'threats' }]);
+  expect(await services.threats.listOpenThreats()).toMatchObject([{ severity: 'high' }]);
+});
+
 it('detects the test file with no screen mounted', async () => {
   const { phone, services } = await createTestApp();
 

@@ -5,11 +5,10 @@ import type { ServiceContext } from '../serviceContext';
 import { convertToKnownItem, type ObservedItem } from './observedItems';
 
 export const MAX_RETRY_COUNT = 3;
+/** A recent download is a common reason to install a security app, so the newest ones are checked. */
+export const FIRST_START_DOWNLOAD_COUNT = 50;
 
-export interface ChangeDetectorDependencies extends Pick<
-  ServiceContext,
-  'clock' | 'database' | 'threats'
-> {
+export interface ChangeDetectorDependencies extends Pick<ServiceContext, 'database' | 'threats'> {
   knownItemRepository: KnownItemRepository;
 }
 
@@ -18,26 +17,24 @@ export interface PendingItem extends ObservedItem {
   remainingRetryCount: number;
 }
 
-interface Baseline {
-  startedAtMs: number;
-  recordedKinds: KnownItem['kind'][];
+/** Returns the items that the very first start leaves to a scan. */
+function selectBaselineItems(kind: KnownItem['kind'], items: ObservedItem[]): ObservedItem[] {
+  if (kind === 'app') return items;
+  const newestFirst = [...items].sort((first, second) => second.changedAtMs - first.changedAtMs);
+  return newestFirst.slice(FIRST_START_DOWNLOAD_COUNT);
 }
 
 /** Compares what is on the device with the known items. Calls must not overlap. */
 export function createChangeDetector(dependencies: ChangeDetectorDependencies) {
-  const { clock, database, threats, knownItemRepository } = dependencies;
-  const storedBaseline = createStoredValue<Baseline>(database, 'realtimeBaseline');
+  const { database, threats, knownItemRepository } = dependencies;
+  const baselineKinds = createStoredValue<KnownItem['kind'][]>(database, 'realtimeBaselineKinds');
 
-  /** What predates the very first start is not new, even if storage access is granted much later. */
   async function recordBaseline(kind: KnownItem['kind'], items: ObservedItem[]) {
-    const { startedAtMs, recordedKinds }: Baseline = (await storedBaseline.readValue()) ?? {
-      startedAtMs: clock.getNow().getTime(),
-      recordedKinds: [],
-    };
+    const recordedKinds = (await baselineKinds.readValue()) ?? [];
     if (recordedKinds.includes(kind)) return;
-    const oldItems = items.filter(item => item.changedAtMs <= startedAtMs);
-    await knownItemRepository.saveKnownItems(oldItems.map(item => convertToKnownItem(item, 0)));
-    await storedBaseline.writeValue({ startedAtMs, recordedKinds: [...recordedKinds, kind] });
+    const knownItems = selectBaselineItems(kind, items).map(item => convertToKnownItem(item, 0));
+    await knownItemRepository.saveKnownItems(knownItems);
+    await baselineKinds.writeValue([...recordedKinds, kind]);
   }
 
   async function deleteMissingItems(knownItems: KnownItem[], items: ObservedItem[]) {

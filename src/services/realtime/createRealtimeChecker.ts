@@ -40,7 +40,6 @@ export function createRealtimeChecker(dependencies: RealtimeCheckerDependencies)
   const changeDetector = createChangeDetector(dependencies);
   const runExclusive = createMutex();
   const activeVersionKeys = new Set<string>();
-  let hasFailedCheck = false;
 
   async function scanItems(items: PendingItem[]) {
     const { scanRun, threats } = await scan.checkItems(
@@ -76,9 +75,6 @@ export function createRealtimeChecker(dependencies: RealtimeCheckerDependencies)
     try {
       // Hashing large files can outlast the headless task of the event.
       await runBackgroundTask(() => scanItems(items));
-    } catch (error) {
-      hasFailedCheck = true;
-      diagnostics.recordError('realtime.failed', error);
     } finally {
       for (const key of versionKeys) activeVersionKeys.delete(key);
     }
@@ -107,7 +103,7 @@ export function createRealtimeChecker(dependencies: RealtimeCheckerDependencies)
   return {
     checkApps: () => checkChanges('app'),
     checkDownloads: () => checkChanges('file'),
-    hasUnfinishedChecks: async () => hasFailedCheck || isRetryDue(),
+    isRetryDue,
 
     async checkPackage(packageName: string) {
       const app = await appInventory.getApp(packageName);
@@ -116,7 +112,6 @@ export function createRealtimeChecker(dependencies: RealtimeCheckerDependencies)
 
     /** Also repeats the checks that were incomplete, for example because the phone was offline. */
     async checkAllChanges() {
-      hasFailedCheck = false;
       const options = { includesRetries: await isRetryDue() };
       await Promise.all([checkChanges('app', options), checkChanges('file', options)]);
     },

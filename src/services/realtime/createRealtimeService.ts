@@ -10,6 +10,7 @@ export function createRealtimeService(context: ServiceContext) {
   const knownItemRepository = createKnownItemRepository(database);
   const checker = createRealtimeChecker({ ...context, knownItemRepository });
   let isStartRefused = false;
+  let hasFailedCheck = false;
 
   /** No checksum may leave the device before onboarding has disclosed it. */
   function isEnabled(): boolean {
@@ -25,23 +26,29 @@ export function createRealtimeService(context: ServiceContext) {
   }
 
   async function synchronizeMonitors() {
-    const [, isStartAllowed] = await Promise.all([
+    const startResults = await Promise.all([
       backgroundGateway.setMonitorEnabled('packages', isEnabled()),
       backgroundGateway.setMonitorEnabled(
         'downloads',
         isEnabled() && permissions.getGrants().storage,
       ),
     ]);
-    setStartRefused(!isStartAllowed);
+    setStartRefused(startResults.includes(false));
   }
 
-  /** An event can still be on its way when protection is turned off. */
   async function runIfEnabled(runCheck: () => Promise<void>) {
-    if (isEnabled()) await runCheck();
+    // An event can still be on its way when protection is turned off.
+    if (!isEnabled()) return;
+    try {
+      await runCheck();
+    } catch (error) {
+      hasFailedCheck = true;
+      diagnostics.recordError('realtime.failed', error);
+    }
   }
 
   const eventHandlers: DeviceEventHandlers = {
-    protectionServiceStarted: () => setStartRefused(false),
+    protectionServiceStarted: synchronizeMonitors,
     packageMonitorStarted: () => runIfEnabled(checker.checkApps),
     packageChanged: ({ packageName }) => runIfEnabled(() => checker.checkPackage(packageName)),
     downloadsChanged: () => runIfEnabled(checker.checkDownloads),
@@ -67,7 +74,10 @@ export function createRealtimeService(context: ServiceContext) {
     async runMissedChecks() {
       if (!isEnabled()) return;
       await synchronizeMonitors();
-      if (isStartRefused || (await checker.hasUnfinishedChecks())) await checker.checkAllChanges();
+      if (isStartRefused || hasFailedCheck || (await checker.isRetryDue())) {
+        hasFailedCheck = false;
+        await runIfEnabled(checker.checkAllChanges);
+      }
     },
   };
 }

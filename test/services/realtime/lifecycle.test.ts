@@ -1,6 +1,11 @@
+import { computeSha256 } from '../../../dev/fakes/content';
+import { DOWNLOADS_PATH } from '../../../dev/fakes/createFakeFileSystem';
 import type { FakePhone } from '../../../dev/fakes/createFakePhone';
 import { rebootPhone } from '../../../dev/fakes/rebootPhone';
-import { MAX_RETRY_COUNT } from '../../../src/services/realtime/createChangeDetector';
+import {
+  FIRST_START_DOWNLOAD_COUNT,
+  MAX_RETRY_COUNT,
+} from '../../../src/services/realtime/createChangeDetector';
 import { createTestApp } from '../../support/createTestApp';
 import {
   advanceToDeadline,
@@ -10,7 +15,7 @@ import {
   installFlaggedApp,
   listThreatTargets,
 } from '../../support/realtimeFixtures';
-import { DOWNLOAD_PATH, PACKAGE_NAME } from '../../support/scanFixtures';
+import { PACKAGE_NAME } from '../../support/scanFixtures';
 import { advanceUntilSettled } from '../../support/time';
 
 beforeEach(() => jest.useFakeTimers());
@@ -23,13 +28,30 @@ function addBothThreats(phone: FakePhone) {
 const runJob = (phone: FakePhone) => advanceUntilSettled(phone.periodicJob.runJob());
 
 describe('the very first start', () => {
-  it('does not report existing apps and files as new', async () => {
-    const { phone } = await createTestApp({ preparePhone: addBothThreats });
+  it('does not report existing apps as new', async () => {
+    const { phone } = await createTestApp({ preparePhone: installFlaggedApp });
 
     await rebootPhone(phone);
     await advanceToDeadline();
 
     expect(await listThreatTargets(phone)).toEqual([]);
+  });
+
+  it('checks only the newest of the existing downloads', async () => {
+    const { phone } = await createTestApp({
+      preparePhone({ fileSystem }) {
+        for (let index = 0; index <= FIRST_START_DOWNLOAD_COUNT; index += 1)
+          fileSystem.writeFile(`${DOWNLOADS_PATH}/${index}`, `content ${index}`, {
+            modifiedAtMs: index,
+          });
+      },
+    });
+
+    await advanceToDeadline();
+
+    const requestedHashes = phone.reputationService.getRequestedHashes();
+    expect(requestedHashes).toHaveLength(FIRST_START_DOWNLOAD_COUNT);
+    expect(requestedHashes).not.toContain(computeSha256('content 0'));
   });
 
   it('sends no hash before onboarding is done', async () => {
@@ -41,12 +63,8 @@ describe('the very first start', () => {
     expect(phone.reputationService.getRequestedHashes()).toEqual([]);
   });
 
-  it('checks only the files that arrived since, when storage access is granted later', async () => {
-    const { phone, services } = await createTestApp({
-      preparePhone: preparedPhone => downloadEicar(preparedPhone, DOWNLOAD_PATH),
-      deniedPermissions: ['storage'],
-    });
-    await advanceToDeadline();
+  it('checks Downloads when storage access is granted later', async () => {
+    const { phone, services } = await createTestApp({ deniedPermissions: ['storage'] });
     downloadEicar(phone);
 
     await services.permissions.requestPermission('storage');
@@ -128,6 +146,17 @@ describe('restoration', () => {
   });
 });
 
+it('reports the status stopped if only the package monitor fails to start', async () => {
+  const { phone, services } = await createTestApp();
+  jest
+    .spyOn(phone.backgroundGateway, 'setMonitorEnabled')
+    .mockImplementation(async name => name !== 'packages');
+
+  await phone.appProcess.sendDeviceEvent({ type: 'protectionServiceStarted' });
+
+  expect(services.realtime.getStatus()).toBe('stopped');
+});
+
 describe('when Android refuses to start the service', () => {
   async function createRefusedApp() {
     const { phone, restartApp } = await createTestApp();
@@ -182,6 +211,32 @@ describe('an unfinished check', () => {
     for (let index = 0; index < 10; index += 1) await runJob(phone);
 
     expect(phone.reputationService.getRequestedHashes()).toHaveLength(1 + MAX_RETRY_COUNT);
+  });
+
+  it('is repeated when the package could not be read at its event', async () => {
+    const { phone } = await createTestApp();
+    jest.spyOn(phone.appInventory, 'getApp').mockRejectedValue(new Error('DeadObjectException'));
+    installFlaggedApp(phone);
+    await advanceToDeadline();
+
+    await runJob(phone);
+
+    expect(await listThreatTargets(phone)).toEqual([PACKAGE_NAME]);
+  });
+
+  it('stays in the history with its threat if it ends with the process', async () => {
+    const { phone, restartApp } = await createTestApp();
+    phone.reputationService.setMode('drop');
+    phone.fileSystem.writeFile(`${DOWNLOADS_PATH}/unknown.dat`, 'needs a lookup');
+    downloadEicar(phone);
+    await jest.advanceTimersByTimeAsync(2000);
+
+    const { scan, threats } = await restartApp();
+
+    const [threat] = await threats.listOpenThreats();
+    expect(await scan.listScanRuns()).toMatchObject([
+      { id: threat?.scanRunId, status: 'failed', threatsFound: 1 },
+    ]);
   });
 
   it('is repeated when the definitions are readable again', async () => {
