@@ -24,6 +24,7 @@ function createInspection(limits: ArchiveLimits, createHash: CreateHash) {
   }
 
   async function inspectEntry(entry: ZipEntry, path: string, depth: number) {
+    if (expandedBytes + entry.uncompressedSize > limits.maxExpandedBytes) return markIncomplete();
     const isArchive = limits.archiveExtensions.includes(getExtension(path));
     const isInline = entry.uncompressedSize <= limits.maxInlineBytes;
     const hash = createHash();

@@ -9,13 +9,24 @@ const NEWEST_FIRST = 'ORDER BY startedAt DESC, rowid DESC';
 export type ScanRunRepository = ReturnType<typeof createScanRunRepository>;
 
 export function createScanRunRepository(database: Database, changes: Changes) {
+  const activeRunIds = new Set<string>();
+
+  /** A run that nothing will end has failed: its process died, or its last write was refused. */
+  function getStatus({ id, status, paused }: Row<ScanRun>): ScanRun['status'] {
+    return status === 'running' && paused === 0 && !activeRunIds.has(id) ? 'failed' : status;
+  }
+
   async function selectRuns(clauses: string, parameters: string[] = []): Promise<ScanRun[]> {
-    const rows = await database.query<Row<ScanRun>>(
-      `SELECT * FROM scanRuns ${clauses}`,
+    const rows = await database.query<Row<ScanRun> & { threatCount: number }>(
+      `SELECT *, (SELECT COUNT(*) FROM scanRunThreats WHERE scanRunId = id) AS threatCount
+        FROM scanRuns ${clauses}`,
       parameters,
     );
-    return rows.map(row => ({
+    return rows.map(({ threatCount, ...row }) => ({
       ...row,
+      status: getStatus(row),
+      // The stored total is written only when the run ends.
+      threatsFound: Math.max(row.threatsFound, threatCount),
       offline: row.offline === 1,
       appsOnly: row.appsOnly === 1,
       paused: row.paused === 1,
@@ -35,19 +46,13 @@ export function createScanRunRepository(database: Database, changes: Changes) {
     findLastDeviceScan: () => selectNewestRun("status = 'done' AND type != 'file'"),
 
     async saveScanRun(scanRun: ScanRun) {
-      await database.execute(buildInserts('scanRuns', [scanRun], 'REPLACE'));
-      changes.emit('scanRuns');
-    },
-
-    async failInterruptedRuns() {
-      await database.execute([
-        {
-          sql: `UPDATE scanRuns SET status = 'failed',
-            threatsFound = (SELECT COUNT(*) FROM scanRunThreats WHERE scanRunId = scanRuns.id)
-            WHERE status = 'running' AND paused = 0`,
-        },
-      ]);
-      changes.emit('scanRuns');
+      activeRunIds.add(scanRun.id);
+      try {
+        await database.execute(buildInserts('scanRuns', [scanRun], 'REPLACE'));
+      } finally {
+        if (scanRun.status !== 'running' || scanRun.paused) activeRunIds.delete(scanRun.id);
+        changes.emit('scanRuns');
+      }
     },
 
     async pruneScanRuns() {

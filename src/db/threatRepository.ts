@@ -10,26 +10,37 @@ const MOST_SEVERE_FIRST = `ORDER BY CASE severity WHEN 'high' THEN 0 WHEN 'mediu
 export type ThreatRepository = ReturnType<typeof createThreatRepository>;
 
 function buildRecordStatements(threat: Threat): SqlStatement[] {
-  const { id, detectionName, severity, category, matchedBy, sha256, archiveEntry } = threat;
+  const { target, detectionName, severity, category, matchedBy, sha256, archiveEntry } = threat;
   return [
     // The unique index openThreatByTarget keeps two simultaneous scans from both inserting it.
     ...buildInserts('threats', [threat], 'IGNORE'),
     {
-      sql: `UPDATE OR IGNORE threats
+      sql: `UPDATE threats
         SET detectionName = ?, severity = ?, category = ?, matchedBy = ?, sha256 = ?, archiveEntry = ?
-        WHERE id = ? AND ${IS_OPEN}`,
-      parameters: [detectionName, severity, category, matchedBy, sha256, archiveEntry, id],
+        WHERE target = ? AND ${IS_OPEN}`,
+      parameters: [detectionName, severity, category, matchedBy, sha256, archiveEntry, target],
     },
     {
       // The user can ignore this hash while the scan is running.
-      sql: `DELETE FROM threats WHERE id = ? AND ${IS_OPEN} AND sha256 IN (SELECT sha256 FROM allowItems)`,
-      parameters: [id],
+      sql: `UPDATE threats SET status = 'ignored'
+        WHERE target = ? AND ${IS_OPEN} AND sha256 IN (SELECT sha256 FROM allowItems)`,
+      parameters: [target],
     },
     {
-      sql: `INSERT OR IGNORE INTO scanRunThreats
-        SELECT ?, id FROM threats WHERE target = ? AND sha256 = ? AND ${IS_OPEN}`,
-      parameters: [threat.scanRunId, threat.target, sha256],
+      sql: `INSERT OR IGNORE INTO scanRunThreats SELECT ?, id FROM threats WHERE target = ? AND ${IS_OPEN}`,
+      parameters: [threat.scanRunId, target],
     },
+  ];
+}
+
+function buildRemovalStatements(id: string): SqlStatement[] {
+  return [
+    {
+      // Real-time protection must check the target again, even if it returns with the same version.
+      sql: `DELETE FROM knownItems WHERE target IN (SELECT target FROM threats WHERE id = ? AND ${IS_OPEN})`,
+      parameters: [id],
+    },
+    { sql: `UPDATE threats SET status = 'removed' WHERE id = ? AND ${IS_OPEN}`, parameters: [id] },
   ];
 }
 
@@ -53,7 +64,7 @@ export function createThreatRepository(database: Database, changes: Changes) {
       return threat ?? null;
     },
 
-    /** Inserts each threat, or updates the open threat with its id. Returns those that are open. */
+    /** Inserts each threat, or updates the open threat of its target. Returns those that are open. */
     async recordThreats(threats: Threat[]): Promise<Threat[]> {
       await database.execute(threats.flatMap(buildRecordStatements));
       changes.emit('threats');
@@ -65,10 +76,15 @@ export function createThreatRepository(database: Database, changes: Changes) {
       );
     },
 
+    async addThreatsToRun(scanRunId: string, threatIds: string[]) {
+      if (threatIds.length === 0) return;
+      const rows = threatIds.map(threatId => ({ scanRunId, threatId }));
+      await database.execute(buildInserts('scanRunThreats', rows, 'IGNORE'));
+    },
+
     async markThreatsRemoved(ids: string[]) {
       if (ids.length === 0) return;
-      const sql = "UPDATE threats SET status = 'removed' WHERE id = ? AND status = 'open'";
-      await database.execute(ids.map(id => ({ sql, parameters: [id] })));
+      await database.execute(ids.flatMap(buildRemovalStatements));
       changes.emit('threats');
     },
   };

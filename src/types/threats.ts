@@ -12,6 +12,9 @@ export const THREAT_CATEGORIES = [
 
 export type ThreatCategory = (typeof THREAT_CATEGORIES)[number];
 
+/** Whoever installed such an app can read this phone's notifications, and may react to its discovery. */
+export const SURVEILLANCE_CATEGORIES: ThreatCategory[] = ['stalkerware', 'spyware', 'monitoring'];
+
 export interface Classification {
   detectionName: string;
   severity: Severity;

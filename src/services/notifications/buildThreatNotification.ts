@@ -1,12 +1,9 @@
 import type { TFunction } from 'i18next';
 import type { LocalNotification } from '../../types/notifications';
-import type { Threat, ThreatCategory } from '../../types/threats';
-
-// Whoever installed such an app can read this phone's notifications, and may react to its discovery.
-const CONFIDENTIAL_CATEGORIES: ThreatCategory[] = ['stalkerware', 'spyware', 'monitoring'];
+import { SURVEILLANCE_CATEGORIES, type Threat } from '../../types/threats';
 
 function describeThreats(threats: Threat[], t: TFunction) {
-  const namedThreat = threats.find(threat => !CONFIDENTIAL_CATEGORIES.includes(threat.category));
+  const namedThreat = threats.find(threat => !SURVEILLANCE_CATEGORIES.includes(threat.category));
   if (!namedThreat) {
     return {
       title: t('realtime.notification.neutralTitle'),

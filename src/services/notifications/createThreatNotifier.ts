@@ -85,7 +85,7 @@ export function createThreatNotifier(dependencies: ThreatNotifierDependencies) {
     if (topic === 'threats') void runUpdate(cancelHandledGroups);
   });
 
-  async function reportThreats(foundThreats: Threat[]) {
+  function reportThreats(foundThreats: Threat[]) {
     for (const threat of foundThreats) buffer.addItem(threat.id);
   }
 
@@ -98,7 +98,7 @@ export function createThreatNotifier(dependencies: ThreatNotifierDependencies) {
     /** Also reports the threats of a completed run that another run found first, then flushes. */
     async finishReport({ scanRun, threats: foundThreats }: ScanResult) {
       if (scanRun.status === 'done')
-        await reportThreats(foundThreats.filter(threat => threat.scanRunId !== scanRun.id));
+        reportThreats(foundThreats.filter(threat => threat.scanRunId !== scanRun.id));
       await buffer.flushItems();
     },
   };

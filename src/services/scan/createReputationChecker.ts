@@ -7,7 +7,7 @@ import { SECOND_MS } from '../../utils/units';
 import type { ServiceContext } from '../serviceContext';
 import { createLookupQueue } from './createLookupQueue';
 import { listContents, type HashedItem, type ItemContent } from './scanItems';
-import { classifyReputation, isVerdictFresh } from './verdictPolicy';
+import { classifyReputation, isThreatVerdict, isVerdictFresh } from './verdictPolicy';
 
 const LOOKUP_GRACE_PERIOD_MS = 60 * SECOND_MS;
 
@@ -92,7 +92,11 @@ export async function createReputationChecker(
       ) {
         collectVerdict(cachedVerdict);
       } else {
-        lookupQueue.enqueueHash(content.sha256, collectVerdict);
+        // Only a newer verdict withdraws one that reported a threat.
+        const fallback = cachedVerdict && isThreatVerdict(cachedVerdict) ? cachedVerdict : null;
+        lookupQueue.enqueueHash(content.sha256, reputation =>
+          collectVerdict(reputation ?? fallback),
+        );
       }
     }
   }

@@ -11,7 +11,7 @@ import {
   type ScanSessionDependencies,
 } from './startScanSession';
 
-export interface ScanPlan extends Pick<ThreatRecorderOptions, 'onNewThreats'> {
+export interface ScanPlan extends Omit<ThreatRecorderOptions, 'scanRunId'> {
   scanRun: ScanRun;
   stages: ScanStage[];
   signal: AbortSignal;
@@ -44,7 +44,7 @@ export function createScanRun(
 /** Runs the stages of one scan through a session, and tracks their progress. */
 export function createScanExecution(dependencies: ScanSessionDependencies, plan: ScanPlan) {
   const { definitions, clock, diagnostics } = dependencies;
-  const { signal, onNewThreats } = plan;
+  const { signal } = plan;
   const scanRun: ScanRun = { ...plan.scanRun, directoriesSkipped: 0 };
   const listedPaths = new Set<string>();
   const stages = plan.stages.map(({ name, listItems }) => {
@@ -77,7 +77,7 @@ export function createScanExecution(dependencies: ScanSessionDependencies, plan:
 
   async function runSession() {
     scanRun.definitionsVersion = await raceWithSignal(definitions.getVersion(), signal);
-    session = await startScanSession(dependencies, { scanRunId: scanRun.id, signal, onNewThreats });
+    session = await startScanSession(dependencies, { ...plan, scanRunId: scanRun.id });
     try {
       // Native calls cannot be interrupted, so an abort does not wait for them.
       await raceWithSignal(runStages(session), signal);

@@ -43,9 +43,9 @@ export function createScanFeature(context: ScanFeatureContext) {
   const scan = createScanService({ ...context, ...repositories, threats });
 
   const worker: BackgroundWorker = {
-    recoverState: repositories.scanRunRepository.failInterruptedRuns,
     applyConfiguration: threats.closeMissingThreats,
     eventHandlers: {
+      protectionServiceStarted: scan.clearTimeBudget,
       packageChanged: apps.invalidateApps,
       packageRemoved() {
         apps.invalidateApps();

@@ -29,6 +29,7 @@ export function createScanRunner(dependencies: ScanRunnerDependencies) {
   const runExclusive = createMutex();
   const controllers: AbortController[] = [];
   let activity: ScanActivity = { state: 'idle' };
+  let budgetTimer: ReturnType<typeof setTimeout> | undefined;
 
   function setActivity(nextActivity: ScanActivity) {
     activity = nextActivity;
@@ -38,6 +39,12 @@ export function createScanRunner(dependencies: ScanRunnerDependencies) {
   function publishStart(type: ScanType) {
     const counts = { itemsChecked: 0, threatsFound: 0, pendingLookupCount: 0 };
     setActivity({ state: 'running', progress: { type, stages: [], currentItem: null, ...counts } });
+  }
+
+  function publishEnd(scanRun: ScanRun | undefined) {
+    setActivity(
+      scanRun && !scanRun.paused ? { state: 'finished', scanRunId: scanRun.id } : { state: 'idle' },
+    );
   }
 
   async function pruneStoredData(listedPaths: ReadonlySet<string>) {
@@ -62,8 +69,7 @@ export function createScanRunner(dependencies: ScanRunnerDependencies) {
     };
     const publishProgress = () =>
       setActivity({ state: 'running', progress: execution.getProgress() });
-    const budgetTimer =
-      timeBudgetMs === undefined ? undefined : setTimeout(pauseScan, timeBudgetMs);
+    if (timeBudgetMs !== undefined) budgetTimer = setTimeout(pauseScan, timeBudgetMs);
     const progressTimer = setInterval(publishProgress, PROGRESS_INTERVAL_MS);
     const endedRun = await execution.executeScan();
     clearTimeout(budgetTimer);
@@ -89,16 +95,20 @@ export function createScanRunner(dependencies: ScanRunnerDependencies) {
 
   return {
     getActivity: () => activity,
+    /** Cancels the running scan. A file that was shared meanwhile is still scanned. */
     cancelScan: () => controllers[0]?.abort(),
+    /** Lets the running scan finish, because the foreground service has started after all. */
+    clearTimeBudget: () => clearTimeout(budgetTimer),
 
     /** Starts after the scans that were requested earlier. Rejects if the run cannot be stored. */
     enqueueScan(request: ScanRequest): Promise<ScanRun> {
       const controller = new AbortController();
+      const isQueued = controllers.length > 0;
       controllers.push(controller);
       // Published at once, so that a screen opened in the same tick never sees the previous scan.
-      if (controllers.length === 1) publishStart(request.type);
+      if (!isQueued) publishStart(request.type);
       return runExclusive(async () => {
-        if (activity.state !== 'running') publishStart(request.type);
+        if (isQueued) publishStart(request.type);
         let scanRun: ScanRun | undefined;
         try {
           scanRun = await runBackgroundTask(
@@ -113,11 +123,8 @@ export function createScanRunner(dependencies: ScanRunnerDependencies) {
           return scanRun;
         } finally {
           controllers.shift();
-          setActivity(
-            scanRun && !scanRun.paused
-              ? { state: 'finished', scanRunId: scanRun.id }
-              : { state: 'idle' },
-          );
+          // The progress screen follows the queue to the user's latest request.
+          if (controllers.length === 0) publishEnd(scanRun);
         }
       });
     },

@@ -55,14 +55,20 @@ export function createScanService(dependencies: ScanServiceDependencies) {
     items: ScanItem[],
     { onNewThreats }: ThreatListener = {},
   ): Promise<ScanResult> {
+    const startedRun = createScanRun(dependencies, 'file');
+    let isStored = false;
     const execution = createScanExecution(dependencies, {
-      scanRun: createScanRun(dependencies, 'file'),
+      scanRun: startedRun,
       stages: [{ name: 'chosenFiles', listItems: async () => items }],
       signal: new AbortController().signal,
       onNewThreats,
+      async ensureRunStored() {
+        if (!isStored) await scanRunRepository.saveScanRun(startedRun);
+        isStored = true;
+      },
     });
     const scanRun = await execution.executeScan();
-    if (scanRun.threatsFound > 0) await scanRunRepository.saveScanRun(scanRun);
+    if (isStored) await scanRunRepository.saveScanRun(scanRun);
     return loadResult(scanRun);
   }
 
@@ -70,6 +76,8 @@ export function createScanService(dependencies: ScanServiceDependencies) {
     checkItems,
     getActivity: runner.getActivity,
     cancelScan: runner.cancelScan,
+    clearTimeBudget: runner.clearTimeBudget,
+    findPausedRun: scanRunRepository.findPausedRun,
     listScanRuns: scanRunRepository.listScanRuns,
     findLastDeviceScan: scanRunRepository.findLastDeviceScan,
     pickDocument: () => documentProvider.pickDocument(),

@@ -5,7 +5,7 @@ import { isInsideDirectory } from '../../utils/paths';
 import type { ServiceContext } from '../serviceContext';
 import { findLocalDetections } from './findLocalDetections';
 import { loadCachedItems, splitIntoCacheBatches } from './loadCachedItems';
-import { getItemFiles, type ScanItem } from './scanItems';
+import { isItemUnchanged, type ScanItem } from './scanItems';
 
 interface CachedMatchDependencies extends Pick<ServiceContext, 'appInventory' | 'fileSystem'> {
   definitions: Definitions;
@@ -21,18 +21,12 @@ export async function findCachedMatches({
 }: CachedMatchDependencies): Promise<ScanItem[]> {
   const matches: ScanItem[] = [];
 
-  async function isUnchanged({ path, sizeBytes, modifiedAtMs }: FileEntry) {
-    const entry = await fileSystem.getEntry(path).catch(() => null);
-    return entry?.sizeBytes === sizeBytes && entry.modifiedAtMs === modifiedAtMs;
-  }
-
   async function collectMatches(items: ScanItem[]) {
     for (const batch of splitIntoCacheBatches(items)) {
       const { hashedItems } = await loadCachedItems(digestCache, batch);
       const detections = await findLocalDetections(definitions, hashedItems);
       for (const { item } of hashedItems.filter((_item, index) => detections[index])) {
-        const unchangedFlags = await Promise.all(getItemFiles(item).map(isUnchanged));
-        if (!unchangedFlags.includes(false)) matches.push(item);
+        if (await isItemUnchanged(fileSystem, item)) matches.push(item);
       }
     }
   }

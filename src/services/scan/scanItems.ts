@@ -1,5 +1,5 @@
 import type { InstalledApp } from '../../types/apps';
-import type { FileEntry } from '../../types/fileSystem';
+import type { FileEntry, FileSystem } from '../../types/fileSystem';
 import type { ContentDigest, FileDigest } from '../../types/scan';
 import type { Detection, Threat } from '../../types/threats';
 import { getExtension, getFileName } from '../../utils/paths';
@@ -49,6 +49,15 @@ export function listContents({ digests }: HashedItem): ItemContent[] {
 
 export function getItemFiles(item: ScanItem): FileEntry[] {
   return item.kind === 'app' ? item.app.apkFiles : [item.file];
+}
+
+/** True if every file of `item` still has the size and modification time that it was listed with. */
+export async function isItemUnchanged(fileSystem: FileSystem, item: ScanItem): Promise<boolean> {
+  for (const { path, sizeBytes, modifiedAtMs } of getItemFiles(item)) {
+    const entry = await fileSystem.getEntry(path).catch(() => null);
+    if (entry?.sizeBytes !== sizeBytes || entry.modifiedAtMs !== modifiedAtMs) return false;
+  }
+  return true;
 }
 
 export function describeTarget(item: ScanItem): Pick<Threat, 'targetKind' | 'target' | 'label'> {

@@ -20,17 +20,15 @@ export function createDeviceStages(
   { appInventory, fileSystem }: Pick<ServiceContext, 'appInventory' | 'fileSystem'>,
   scope: 'apps' | 'appsAndDownloads' | 'everything',
 ): ScanStage[] {
+  const listedRootPaths: string[] = [];
+
   /** Lists executables first, so that they are hashed and looked up first. */
-  async function listFiles(
-    rootPaths: string[],
-    excludedPaths: string[],
-    observer: ListingObserver,
-  ) {
+  async function listFiles(rootPaths: string[], observer: ListingObserver) {
     const executables: ScanItem[] = [];
     const otherFiles: ScanItem[] = [];
     await walkDirectories(fileSystem, {
       rootPaths,
-      excludedPaths,
+      excludedPaths: listedRootPaths,
       signal: observer.signal,
       onUnreadableDirectory: observer.onUnreadableDirectory,
       onDirectory(_path, entries) {
@@ -40,6 +38,7 @@ export function createDeviceStages(
         observer.onItemsFound(executables.length + otherFiles.length);
       },
     });
+    listedRootPaths.push(...rootPaths);
     return executables.concat(otherFiles);
   }
 
@@ -53,15 +52,15 @@ export function createDeviceStages(
     async listItems(observer) {
       const { downloadsPath } = await fileSystem.getStorageLayout();
       const entry = await fileSystem.getEntry(downloadsPath);
-      return entry?.kind === 'directory' ? listFiles([downloadsPath], [], observer) : [];
+      return entry?.kind === 'directory' ? listFiles([downloadsPath], observer) : [];
     },
   };
 
   const otherFilesStage: ScanStage = {
     name: 'otherFiles',
     async listItems(observer) {
-      const { volumePaths, downloadsPath } = await fileSystem.getStorageLayout();
-      return listFiles(volumePaths, [downloadsPath], observer);
+      const { volumePaths } = await fileSystem.getStorageLayout();
+      return listFiles(volumePaths, observer);
     },
   };
 

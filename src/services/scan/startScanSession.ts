@@ -68,10 +68,14 @@ export async function startScanSession(
   }
 
   async function matchItems(hashedItems: HashedItem[]) {
-    // One allowed APK covers its app: an update changes the hash of every split.
-    const candidates = hashedItems.filter(
-      ({ digests }) => !digests.some(digest => allowedHashes.has(digest.sha256)),
-    );
+    const candidates: HashedItem[] = [];
+    for (const hashedItem of hashedItems) {
+      // One allowed APK covers its app: an update changes the hash of every split.
+      const isAllowed = hashedItem.digests.some(digest => allowedHashes.has(digest.sha256));
+      // The outcome closes the threat of any content that the allowed content has replaced.
+      if (isAllowed) handleOutcome(hashedItem, { result: 'unknown' });
+      else candidates.push(hashedItem);
+    }
     const detections = await findLocalDetections(dependencies.definitions, candidates);
     const unmatchedItems: HashedItem[] = [];
     candidates.forEach((candidate, index) => {

@@ -1,6 +1,6 @@
 import type { CachedVerdict } from '../../db/verdictCache';
 import type { HashReputation } from '../../types/reputation';
-import type { Classification } from '../../types/threats';
+import { SURVEILLANCE_CATEGORIES, type Classification } from '../../types/threats';
 import { isInsideDirectory } from '../../utils/paths';
 import { DAY_MS } from '../../utils/units';
 import { isExecutablePath, type ScanItem } from './scanItems';
@@ -35,6 +35,10 @@ export function isVerdictFresh(
   return ageMs >= 0 && ageMs < maxAgeMs;
 }
 
+export function isThreatVerdict({ verdict }: HashReputation): boolean {
+  return verdict === 'malicious' || verdict === 'pua';
+}
+
 /** Classifies a reply whose verdict is `malicious` or `pua`. */
 export function classifyReputation({ verdict, name, severity }: HashReputation): Classification {
   const classification: Classification =
@@ -45,8 +49,9 @@ export function classifyReputation({ verdict, name, severity }: HashReputation):
           category: 'malware',
         }
       : { detectionName: name ?? 'PUA.Generic', severity: severity ?? 'low', category: 'unwanted' };
-  // The reply has no category, and stalkerware needs a discreet notification and a safety warning.
-  return /stalkerware/i.test(name ?? '')
-    ? { ...classification, category: 'stalkerware' }
-    : classification;
+  // The reply has no category, and these need a discreet notification.
+  const namedCategory = SURVEILLANCE_CATEGORIES.find(category =>
+    name?.toLowerCase().includes(category),
+  );
+  return { ...classification, category: namedCategory ?? classification.category };
 }

@@ -79,14 +79,17 @@ describe('a threat that monitors the user', () => {
   const createThreat = (category: ThreatCategory, label: string) =>
     ({ id: label, category, label, detectionName: `${category}.Test` }) as Threat;
 
-  it('gets a neutral notification when it is installed', async () => {
-    const { phone } = await createTestApp();
+  it.each(['Stalkerware.Test', 'Android.Spyware.Test'])(
+    'gets a neutral notification as %s',
+    async name => {
+      const { phone } = await createTestApp();
 
-    installFlaggedApp(phone, { name: 'Stalkerware.Test' });
-    await advanceToDeadline();
+      installFlaggedApp(phone, { name });
+      await advanceToDeadline();
 
-    expect(phone.notificationGateway.getPostedNotifications()).toMatchObject([NEUTRAL_TEXTS]);
-  });
+      expect(phone.notificationGateway.getPostedNotifications()).toMatchObject([NEUTRAL_TEXTS]);
+    },
+  );
 
   it.each(['stalkerware', 'spyware', 'monitoring'] as const)('is not named as %s', category => {
     const notification = buildThreatNotification('id', [createThreat(category, 'Tracker')], t);

@@ -202,6 +202,20 @@ it('closes the threat of a file that another app deletes', async () => {
   expect(await listThreatTargets(phone)).toEqual([]);
 });
 
+it('finds a deleted threat that returns at once with the same size and modification time', async () => {
+  const { phone, services } = await createTestApp();
+  const writeEicar = () => phone.fileSystem.writeFile(EICAR_PATH, EICAR_TEXT, { modifiedAtMs: 0 });
+  writeEicar();
+  await advanceToDeadline();
+  const [threat] = await services.threats.listOpenThreats();
+  await services.threats.deleteFile(threat!.id);
+
+  writeEicar();
+  await advanceToDeadline();
+
+  expect(await listThreatTargets(phone)).toEqual([EICAR_PATH]);
+});
+
 describe('while idle', () => {
   async function createIdlePhone() {
     const { phone } = await createTestApp();

@@ -1,8 +1,8 @@
 import { Uint8ArrayReader, Uint8ArrayWriter, ZipWriter } from '@zip.js/zip.js';
 import { computeSha256, convertContentToBytes, type Content } from '../../../dev/fakes/content';
-import { createFakeArchiveReader } from '../../../dev/fakes/createFakeArchiveReader';
 import { DOWNLOADS_PATH } from '../../../dev/fakes/createFakeFileSystem';
 import { ARCHIVE_LIMITS } from '../../../src/services/scan/computeFileDigest';
+import type { ArchiveLimits } from '../../../src/types/archives';
 import { createScanTestApp, EICAR_TEXT, flagContent } from '../../support/scanFixtures';
 
 const ARCHIVE_PATH = `${DOWNLOADS_PATH}/files.zip`;
@@ -80,20 +80,28 @@ it.each([
   expect((await scanArchive(await buildArchive())).scanRun.archivesNotChecked).toBe(1);
 });
 
-it.each([{ maxEntryCount: 1 }, { maxExpandedBytes: 15 }])(
-  'stops reading an archive at %j',
-  async limit => {
+describe('the limits', () => {
+  async function readArchive(entries: Record<string, Content>, limits: Partial<ArchiveLimits>) {
     const { phone } = await createScanTestApp();
-    phone.fileSystem.writeFile(
-      ARCHIVE_PATH,
-      await buildZip({ first: '0123456789', second: '0123456789' }),
+    phone.fileSystem.writeFile(ARCHIVE_PATH, await buildZip(entries));
+    return phone.archiveReader.readArchive(ARCHIVE_PATH, { ...ARCHIVE_LIMITS, ...limits });
+  }
+
+  it.each([{ maxEntryCount: 1 }, { maxExpandedBytes: 15 }])(
+    'stop the reading at %j',
+    async limits => {
+      const listing = await readArchive({ first: '0123456789', second: '0123456789' }, limits);
+
+      expect(listing).toMatchObject({ entries: [{ path: 'first' }], isComplete: false });
+    },
+  );
+
+  it('do not let an oversized entry hide the next one', async () => {
+    const listing = await readArchive(
+      { padding: '0123456789', small: '0' },
+      { maxExpandedBytes: 5 },
     );
 
-    const listing = await createFakeArchiveReader(phone.fileSystem).readArchive(ARCHIVE_PATH, {
-      ...ARCHIVE_LIMITS,
-      ...limit,
-    });
-
-    expect(listing).toMatchObject({ entries: [{ path: 'first' }], isComplete: false });
-  },
-);
+    expect(listing).toMatchObject({ entries: [{ path: 'small' }], isComplete: false });
+  });
+});

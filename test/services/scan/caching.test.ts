@@ -88,6 +88,18 @@ describe('the verdict cache', () => {
     expect((await services.scan.runScan('full')).threats).toHaveLength(1);
   });
 
+  it('reports known malware offline after its verdict has expired', async () => {
+    const { phone, services } = await createScanTestApp();
+    const movedPath = `${STORAGE_PATH}/moved.dat`;
+    phone.fileSystem.writeFile(DOWNLOAD_PATH, flagContent(phone, 'evil'));
+    await services.scan.runScan('full');
+    phone.fileSystem.renameFile(DOWNLOAD_PATH, movedPath);
+    phone.clock.advanceTime(31 * DAY_MS);
+    phone.connectivity.setConnectionType('none');
+
+    expect((await services.scan.runScan('full')).threats).toMatchObject([{ target: movedPath }]);
+  });
+
   it('never holds a failed lookup', async () => {
     const { phone, services } = await createScanTestApp();
     phone.fileSystem.writeFile(DOWNLOAD_PATH, flagContent(phone, 'evil'));

@@ -58,6 +58,14 @@ describe('a device scan', () => {
     expect((await scanForThreat(services)).target).toBe('/storage/1A2B-3C4D/eicar.com');
   });
 
+  it('covers a Downloads directory that appears after its stage', async () => {
+    const { phone, services } = await createScanTestApp();
+    phone.fileSystem.writeFile(DOWNLOAD_PATH, EICAR_TEXT);
+    jest.spyOn(phone.fileSystem, 'getEntry').mockResolvedValueOnce(null);
+
+    expect((await scanForThreat(services)).target).toBe(DOWNLOAD_PATH);
+  });
+
   it('reaches a file 500 directories deep', async () => {
     const { phone, services } = await createScanTestApp();
     const deepPath = `${STORAGE_PATH}${'/d'.repeat(500)}/eicar.com`;

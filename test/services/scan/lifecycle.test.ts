@@ -93,6 +93,17 @@ it('can run again after a full disk refused a scan', async () => {
   expect((await services.scan.runScan('full')).scanRun.status).toBe('done');
 });
 
+it('reports a run as failed if its last write is refused', async () => {
+  const { phone, services } = await createSlowApp();
+  const result = services.scan.runScan('full');
+  await flushPromises();
+
+  phone.fileSystem.setDiskFull(true);
+  await expect(advanceUntilSettled(result)).rejects.toThrow('ENOSPC');
+
+  expect(await services.scan.listScanRuns()).toMatchObject([{ status: 'failed' }]);
+});
+
 describe('after process death during a scan', () => {
   async function killDuringScan() {
     const { phone, services, restartApp } = await createSlowApp();

@@ -96,6 +96,18 @@ describe('an ignored threat', () => {
     expect((await services.scan.runScan('full')).threats).toEqual([]);
   });
 
+  it('closes the threat of other malware whose file it replaces', async () => {
+    const { phone, services, threat } = await createAppWithThreat();
+    await services.threats.ignoreThreat(threat.id);
+    phone.fileSystem.writeFile(DOWNLOAD_PATH, flagContent(phone, 'malicious B'));
+    await services.scan.runScan('full');
+    phone.fileSystem.writeFile(DOWNLOAD_PATH, 'malicious A');
+
+    await services.scan.runScan('full');
+
+    expect(await services.threats.listOpenThreats()).toEqual([]);
+  });
+
   it('reopens when it is unignored', async () => {
     const { services, threat } = await createAppWithThreat();
     await services.threats.ignoreThreat(threat.id);

@@ -33,7 +33,7 @@ export const SCAN_SCHEMA = [
     archiveEntry TEXT,
     detectedAt TEXT NOT NULL
   )`,
-  `CREATE UNIQUE INDEX openThreatByTarget ON threats (target, sha256)
+  `CREATE UNIQUE INDEX openThreatByTarget ON threats (target)
     WHERE status = 'open' AND targetKind != 'url'`,
   'CREATE INDEX threatsByKind ON threats (targetKind, detectedAt)',
   `CREATE TABLE scanRunThreats (
