@@ -78,6 +78,16 @@ it('configures the job once in a process, so that it survives a reboot', async (
   );
 });
 
+it('configures the job again after the clock is set back', async () => {
+  const { phone } = await createRegisteredApp();
+  await resumeActivity();
+  phone.clock.setWallClock(new Date(Date.now() - DAY_MS));
+
+  await resumeActivity();
+
+  expect(BackgroundFetch.configure).toHaveBeenCalledTimes(2);
+});
+
 it('reports the notification that launched the app once', async () => {
   const { services } = await createRegisteredApp();
   const initialNotification = { notification: NOTIFICATION, pressAction: { id: 'default' } };

@@ -2,7 +2,6 @@ import notifee, { EventType, type Event, type Notification } from '@notifee/reac
 import { AppState } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 import type { Services } from '../../services/createServices';
-import { createLazyValue } from '../../utils/concurrency';
 
 const JOB_CONFIG = {
   minimumFetchInterval: 15,
@@ -19,6 +18,8 @@ async function reportPress({ background }: Services, notification: Notification 
 
 /** Connects the periodic job and notification presses. Call it once, while the bundle loads. */
 export function registerBackgroundHandlers(getServices: () => Promise<Services>) {
+  let jobConfiguredAtMs: number | null = null;
+
   /** Never rejects, because React Native does not finish a headless task that does. */
   async function runHandler(name: string, handler: (services: Services) => Promise<unknown>) {
     const services = await getServices().catch(() => null);
@@ -38,13 +39,17 @@ export function registerBackgroundHandlers(getServices: () => Promise<Services>)
 
   // configure() ends a running job, so it must not run in a process that a job has just started.
   // Once any Activity has started, the library delivers its jobs only to these callbacks.
-  const jobConfiguration = createLazyValue(() =>
-    BackgroundFetch.configure(JOB_CONFIG, runJob, taskId => BackgroundFetch.finish(taskId)),
-  );
+  async function configureJob({ clock }: Services) {
+    const nowMs = clock.getNow().getTime();
+    // The library skips every job while the clock is earlier than the last configure() call.
+    if (jobConfiguredAtMs !== null && jobConfiguredAtMs <= nowMs) return;
+    await BackgroundFetch.configure(JOB_CONFIG, runJob, taskId => BackgroundFetch.finish(taskId));
+    jobConfiguredAtMs = nowMs;
+  }
 
   function handleAppState(state: string | null | undefined) {
     if (state !== 'active') return;
-    void runHandler('job.configure', jobConfiguration.getValue);
+    void runHandler('job.configure', configureJob);
     // Notifee can lose the PRESS event of a cold start. The launch service drops a duplicate.
     void runHandler('launch.initialNotification', async services =>
       reportPress(services, (await notifee.getInitialNotification())?.notification),

@@ -18,6 +18,15 @@ interface ScanSchedulerDependencies
     ScheduleCursorDependencies,
     Pick<ServiceContext, 'changes' | 'diagnostics' | 'i18n' | 'notifications' | 'threatNotifier'> {}
 
+function hasProgressed(scanRun: ScanRun, previousAttempt: ScanRun | null): boolean {
+  return (
+    previousAttempt === null ||
+    scanRun.itemsChecked > previousAttempt.itemsChecked ||
+    (scanRun.itemsChecked === previousAttempt.itemsChecked &&
+      scanRun.itemsCheckedLocally < previousAttempt.itemsCheckedLocally)
+  );
+}
+
 /** Runs one scan for however many occurrences of the schedule have passed. */
 export function createScanScheduler(dependencies: ScanSchedulerDependencies) {
   const { changes, clock, diagnostics, scan, settings, timeZone } = dependencies;
@@ -60,6 +69,7 @@ export function createScanScheduler(dependencies: ScanSchedulerDependencies) {
   }
 
   async function runAttempt() {
+    const previousAttempt = await scan.findPausedRun();
     const result = await scan.runScan('scheduled', {
       timeBudgetMs: TIME_BUDGET_MS,
       onNewThreats: threatNotifier.reportThreats,
@@ -67,7 +77,7 @@ export function createScanScheduler(dependencies: ScanSchedulerDependencies) {
     await threatNotifier.finishReport(result);
     const { status, paused, itemsChecked, threatsFound } = result.scanRun;
     diagnostics.recordEvent(`schedule.${paused ? 'paused' : status}`, { itemsChecked });
-    if (paused) await cursor.setAttemptCount(0);
+    if (paused && hasProgressed(result.scanRun, previousAttempt)) await cursor.setAttemptCount(0);
     if (status === 'done' || status === 'cancelled') await finishOccurrence();
     if (status === 'done' && threatsFound === 0) await showCleanSummary(result.scanRun);
   }
@@ -75,6 +85,8 @@ export function createScanScheduler(dependencies: ScanSchedulerDependencies) {
   async function runJob() {
     // A scan can pause after a change of the schedule has made it unnecessary.
     if ((await getNextScan()).state !== 'due') return scan.cancelPausedScan();
+    // Queued behind the user's scan, it would start the moment that one ends or is cancelled.
+    if (scan.getActivity().state === 'running') return;
     const { attemptCount } = await cursor.readCursor();
     if (attemptCount >= MAX_ATTEMPT_COUNT) {
       await finishOccurrence();

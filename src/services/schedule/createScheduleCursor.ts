@@ -13,7 +13,7 @@ interface ScheduleCursor {
   scheduleKey: string;
   /** The newest occurrence that needs no more work. */
   handledDate: LocalDate;
-  /** Consecutive attempts at the due occurrence that failed or ended with the process. */
+  /** Consecutive attempts at the due occurrence that failed, made no progress or were killed. */
   attemptCount: number;
 }
 

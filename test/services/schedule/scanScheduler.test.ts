@@ -1,42 +1,9 @@
 import { rebootPhone } from '../../../dev/fakes/rebootPhone';
-import type { Settings } from '../../../src/types/settings';
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../src/utils/units';
+import { DAY_MS, HOUR_MS } from '../../../src/utils/units';
 import { createTestApp } from '../../support/createTestApp';
 import { breakDefinitions, downloadEicar } from '../../support/realtimeFixtures';
-import { writeDistinctFiles } from '../../support/scanFixtures';
-import { advanceUntilSettled, flushPromises } from '../../support/time';
-
-const JOB_INTERVAL_MS = 30 * MINUTE_MS;
-// A Wednesday. Berlin is at UTC+1.
-const START_TIME = '2027-01-13T11:00:00Z';
-
-/** Scans daily at 03:00 in Berlin unless `settings` say otherwise. */
-async function createScheduledApp(settings: Partial<Settings> = {}, startTime = START_TIME) {
-  jest.useFakeTimers({ now: new Date(startTime) });
-  const { phone, services } = await createTestApp({
-    preparePhone: ({ timeZone }) => timeZone.setTimeZone('Europe/Berlin'),
-    deniedPermissions: ['usageAccess'],
-    settings: { scheduledScan: 'daily', realtimeOn: false, autoWifiScan: false, ...settings },
-  });
-  const listScanRuns = async () => (await phone.appProcess.getServices()).scan.listScanRuns();
-  const runJobAfter = (durationMs: number) =>
-    advanceUntilSettled(phone.periodicJob.runJobAfter(durationMs));
-
-  return {
-    phone,
-    services,
-    listScanRuns,
-    runJobAfter,
-    /** In UTC as MM-DDTHH:mm, oldest first. */
-    listStartTimes: async () =>
-      (await listScanRuns()).map(run => run.startedAt.slice(5, 16)).sort(),
-
-    async runJobsFor(durationMs: number) {
-      for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += JOB_INTERVAL_MS)
-        await phone.periodicJob.runJobAfter(JOB_INTERVAL_MS);
-    },
-  };
-}
+import { createScheduledApp, START_TIME } from '../../support/scheduleFixtures';
+import { flushPromises } from '../../support/time';
 
 describe('timing', () => {
   it('defaults to a weekly scan', async () => {
@@ -144,70 +111,6 @@ describe('timing', () => {
 
     expect(await app.listScanRuns()).toHaveLength(1);
     expect(app.phone.notificationGateway.getPostedNotifications()).toHaveLength(1);
-  });
-});
-
-describe('a scan that outlasts the time budget', () => {
-  /** The scan needs 80 s. */
-  async function createSlowApp({ isStartRefused }: { isStartRefused: boolean }) {
-    const app = await createScheduledApp();
-    writeDistinctFiles(app.phone, 64);
-    app.phone.fileSystem.setHashLatency(10 * SECOND_MS);
-    app.phone.backgroundGateway.setStartRefused(isStartRefused);
-    return app;
-  }
-
-  it('finishes in one job under the foreground service', async () => {
-    const app = await createSlowApp({ isStartRefused: false });
-
-    await app.runJobAfter(DAY_MS);
-
-    expect(await app.listScanRuns()).toMatchObject([{ status: 'done', itemsChecked: 64 }]);
-  });
-
-  it('continues as the same ScanRun in the next process if the service is refused', async () => {
-    const app = await createSlowApp({ isStartRefused: true });
-    await app.runJobAfter(DAY_MS);
-    const [pausedRun] = await app.listScanRuns();
-    app.phone.appProcess.killProcess();
-
-    await app.runJobAfter(JOB_INTERVAL_MS);
-
-    expect(pausedRun).toMatchObject({ paused: true, itemsChecked: 32 });
-    expect(await app.listScanRuns()).toMatchObject([
-      { id: pausedRun?.id, status: 'done', itemsChecked: 64 },
-    ]);
-  });
-
-  it('is cancelled when the schedule is turned off during its pause', async () => {
-    const app = await createSlowApp({ isStartRefused: true });
-    await app.runJobAfter(DAY_MS);
-
-    await app.services.settings.updateSettings({ scheduledScan: 'off' });
-    await flushPromises();
-
-    expect(await app.listScanRuns()).toMatchObject([{ status: 'cancelled', paused: false }]);
-  });
-
-  it('is not restarted after the user cancels it', async () => {
-    const app = await createSlowApp({ isStartRefused: false });
-    setTimeout(app.services.scan.cancelScan, SECOND_MS);
-    await app.runJobAfter(DAY_MS);
-
-    await app.runJobAfter(JOB_INTERVAL_MS);
-
-    expect(await app.listScanRuns()).toMatchObject([{ status: 'cancelled' }]);
-  });
-
-  it('is repeated after it ends with the process', async () => {
-    const app = await createSlowApp({ isStartRefused: false });
-    void app.phone.periodicJob.runJobAfter(DAY_MS);
-    await jest.advanceTimersByTimeAsync(SECOND_MS);
-    app.phone.appProcess.killProcess();
-
-    await app.runJobAfter(JOB_INTERVAL_MS);
-
-    expect(await app.listScanRuns()).toMatchObject([{ status: 'done' }, { status: 'failed' }]);
   });
 });
 
