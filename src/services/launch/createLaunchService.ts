@@ -14,9 +14,11 @@ export function createLaunchService({
   diagnostics,
 }: Pick<ServiceContext, 'changes' | 'database' | 'diagnostics'>) {
   // Stored, because Android repeats the launching intent when a new process restores the task.
-  const handledPostIds = createStoredValue<string[]>(database, 'handledNotificationPostIds');
+  const storedPostIds = createStoredValue<string[]>(database, 'handledNotificationPostIds');
   const runExclusive = createMutex();
   const requests: LaunchRequest[] = [];
+  // Also kept in memory: every resume repeats the launching press, and a full disk refuses the write.
+  let handledPostIds: string[] | undefined;
 
   function addRequests(newRequests: LaunchRequest[]) {
     requests.push(...newRequests);
@@ -26,10 +28,11 @@ export function createLaunchService({
   async function handlePress(postId: string, data: unknown) {
     const target = parseNotificationTarget(data);
     if (target === null) return diagnostics.recordEvent('launch.invalidNotification');
-    const postIds = (await handledPostIds.readValue()) ?? [];
-    if (postIds.includes(postId)) return;
+    handledPostIds ??= (await storedPostIds.readValue()) ?? [];
+    if (handledPostIds.includes(postId)) return;
+    handledPostIds.push(postId);
     addRequests([{ type: 'openScreen', target }]);
-    await handledPostIds.writeValue([...postIds, postId].slice(-MAX_POST_ID_COUNT));
+    await storedPostIds.writeValue(handledPostIds.slice(-MAX_POST_ID_COUNT));
   }
 
   const eventHandlers: DeviceEventHandlers = {

@@ -21,6 +21,8 @@ export async function createPermissionService({
     if (PERMISSION_KINDS.every(kind => currentGrants[kind] === grants[kind])) return;
     grants = currentGrants;
     changes.emit('permissions');
+    // A settings screen that opens in its own task returns its result before the user has answered.
+    if (prompt && 'kind' in prompt && grants[prompt.kind]) setPrompt(null);
   }
 
   /** Asks Android. Use it before background work. */

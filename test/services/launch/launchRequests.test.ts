@@ -38,6 +38,15 @@ describe('a notification press', () => {
     expect(await collectRequests(PRESS_EVENT, PRESS_EVENT)).toHaveLength(1);
   });
 
+  it('is handled once on a full disk', async () => {
+    const { phone, services } = await createTestApp();
+    phone.fileSystem.setDiskFull(true);
+
+    await Promise.all([PRESS_EVENT, PRESS_EVENT].map(phone.appProcess.sendDeviceEvent));
+
+    expect(services.launch.takeRequests()).toHaveLength(1);
+  });
+
   it('is not repeated when a new process restores the task', async () => {
     const { phone, restartApp } = await createTestApp();
     await phone.appProcess.sendDeviceEvent(PRESS_EVENT);

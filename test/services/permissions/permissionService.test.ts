@@ -84,6 +84,18 @@ describe('accessibility', () => {
   });
 });
 
+it('closes the explanation of restricted settings once the permission is granted', async () => {
+  const { phone, permissions } = await createDeniedApp();
+  phone.permissionGateway.setRestrictions({ isInstalledFromFile: true });
+  await permissions.requestPermission('usageAccess');
+  expect(permissions.getPrompt()).not.toBeNull();
+  phone.permissionGateway.setGranted('usageAccess', true);
+
+  await permissions.refreshGrants();
+
+  expect(permissions.getPrompt()).toBeNull();
+});
+
 it.each([
   ['accessibility', 32, 'isInstalledFromFile', null],
   ['accessibility', 33, 'isInstalledFromFile', 'restrictedSettings'],
