@@ -3,6 +3,7 @@ import type { Services } from '../../../src/services/createServices';
 import { createFaultInjector, FAULTS, type Fault } from '../../support/createFaultInjector';
 import { createTestApp } from '../../support/createTestApp';
 import { testCrypto } from '../../support/testCrypto';
+import { advanceUntilSettled } from '../../support/time';
 import {
   addGalleryPhoto,
   hidePhoto,
@@ -73,7 +74,10 @@ async function createTrialRunner(scenario: Scenario, fault: Fault) {
     const initialVault = await resetVaultAndGallery();
     const { path, sha256 } = await scenario.addPhoto(phone);
     const runOperation = () => scenario.runOperation(phone, initialVault, path);
-    if (!(await runWithFault(phone, fault, faultIndex, runOperation))) return null;
+    const hasReachedFault = await advanceUntilSettled(
+      runWithFault(phone, fault, faultIndex, runOperation),
+    );
+    if (!hasReachedFault) return null;
 
     const { vault } = await restartApp();
     if ((await vault.unlockVault(PASSWORD)) !== 'accepted') await vault.unlockVault(NEW_PASSWORD);
@@ -91,7 +95,8 @@ async function createTrialRunner(scenario: Scenario, fault: Fault) {
   };
 }
 
-jest.setTimeout(180_000);
+// An attempt that cannot be stored is verified only after 30 s.
+jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
 
 describe.each(SCENARIOS)('$name', scenario => {
   it.each(FAULTS)('keeps the photo and leaves nothing behind after %s at any step', async fault => {
