@@ -1,5 +1,6 @@
 import type { CleanCategory } from '../../types/cleaner';
 import type { FileEntry, FileSystem, StorageLayout } from '../../types/fileSystem';
+import { PICKER_COPY_PREFIX } from '../../types/vault';
 import { getExtension, getFileName, getParentPath } from '../../utils/paths';
 import { DAY_MS, MEGABYTE, MINUTE_MS } from '../../utils/units';
 import { getDirectoryKind, isStandardDirectory, type DirectoryKind } from './directoryKinds';
@@ -21,8 +22,6 @@ const INSTALLER_EXTENSIONS = ['apk', 'apks', 'apkm', 'xapk'];
 /** Covers `.nomedia`, `.stfolder`, and MediaStore's `.pending-` and `.trashed-` files. */
 const HIDDEN_NAME = /^\./;
 const PARTIAL_DOWNLOAD_NAME = /\.(part|partial|crdownload|opdownload|download|!qb|!ut)(\.|$)/i;
-/** The vault can be importing the picker's copy of a photo. */
-const PICKER_COPY_NAME = /^rn_image_picker_lib_temp_/;
 /** Android names a thumbnail after the MediaStore id of its original. */
 const THUMBNAIL_NAME = /^\d+\.jpg$/;
 const MAX_THUMBNAIL_BYTES = MEGABYTE;
@@ -38,8 +37,9 @@ export function findCandidateCategory(
   if (entry.kind === 'directory') return isInCache ? null : 'emptyDirectories';
   if (isInCache) return 'cache';
   if (INSTALLER_EXTENSIONS.includes(extension)) return 'installers';
-  if (TEMPORARY_EXTENSIONS.includes(extension)) return 'temporaryFiles';
-  return entry.sizeBytes >= MIN_LARGE_FILE_BYTES ? 'largeFiles' : null;
+  // An extension does not prove that a file is regenerable, so a large one needs its own tick.
+  if (entry.sizeBytes >= MIN_LARGE_FILE_BYTES) return 'largeFiles';
+  return TEMPORARY_EXTENSIONS.includes(extension) ? 'temporaryFiles' : null;
 }
 
 type DeletionVerdict =
@@ -63,9 +63,9 @@ export function createDeletionPolicy(
     const name = getFileName(path);
     if (kind === 'directory' && isStandardDirectory(path, layout)) return true;
     if (kind === 'directory' && getDirectoryKind(path, layout) === 'protected') return true;
-    return (
-      HIDDEN_NAME.test(name) || PARTIAL_DOWNLOAD_NAME.test(name) || PICKER_COPY_NAME.test(name)
-    );
+    // The vault can be importing the picker's copy of a photo.
+    if (name.startsWith(PICKER_COPY_PREFIX)) return true;
+    return HIDDEN_NAME.test(name) || PARTIAL_DOWNLOAD_NAME.test(name);
   }
 
   /** A file that cannot be read counts as a match. */

@@ -84,6 +84,15 @@ it('leaves the other categories even when the user has ticked them', async () =>
   expect(paths.filter(phone.fileSystem.hasPath)).toEqual(paths);
 });
 
+it('leaves a large file that is named like a temporary one', async () => {
+  const { phone } = await createAppWithCache(600);
+  const archivePath = addFile(phone, 'Editor/project.zip.tmp', { sizeMb: 100 });
+
+  await phone.periodicJob.runJob();
+
+  expect(phone.fileSystem.hasPath(archivePath)).toBe(true);
+});
+
 it('leaves a file that the user unticked', async () => {
   const { phone, services, hasCache } = await createAppWithCache(600);
   const draftPath = addFile(phone, 'Editor/draft.tmp');

@@ -8,9 +8,9 @@ import {
   selectPath,
 } from '../../support/cleanerFixtures';
 
-async function createAnalyzedApp(relativePath: string) {
+async function createAnalyzedApp(relativePath: string, sizeMb = 200) {
   const app = await createTestApp();
-  const path = addFile(app.phone, relativePath, { sizeMb: 200 });
+  const path = addFile(app.phone, relativePath, { sizeMb });
   await analyzeItems(app.services);
   return { ...app, path };
 }
@@ -67,14 +67,14 @@ it('does not tick a cache file that appears after its category was unticked', as
 });
 
 it('remembers an unticked file after a restart', async () => {
-  const { services, path, restartApp } = await createAnalyzedApp('Editor/draft.tmp');
+  const { services, path, restartApp } = await createAnalyzedApp('Editor/draft.tmp', 20);
   await selectPath(services, path, false);
 
   expect(await analyzeItems(await restartApp())).toMatchObject([{ selection: 'unselected' }]);
 });
 
 it('forgets the exclusion of a file that is ticked again', async () => {
-  const { services, path, restartApp } = await createAnalyzedApp('Editor/draft.tmp');
+  const { services, path, restartApp } = await createAnalyzedApp('Editor/draft.tmp', 20);
   await selectPath(services, path, false);
   await selectPath(services, path, true);
 
@@ -82,7 +82,7 @@ it('forgets the exclusion of a file that is ticked again', async () => {
 });
 
 it('stores the last of several overlapping choices', async () => {
-  const { services, path, restartApp } = await createAnalyzedApp('Editor/draft.tmp');
+  const { services, path, restartApp } = await createAnalyzedApp('Editor/draft.tmp', 20);
 
   await Promise.all([false, true, false].map(choice => selectPath(services, path, choice)));
 
@@ -90,7 +90,7 @@ it('stores the last of several overlapping choices', async () => {
 });
 
 it('leaves an unticked file out of the junk total', async () => {
-  const { services, path } = await createAnalyzedApp('Editor/draft.tmp');
+  const { services, path } = await createAnalyzedApp('Editor/draft.tmp', 20);
 
   await selectPath(services, path, false);
 
