@@ -85,7 +85,7 @@ export type InstallerStatus =
   | { state: 'installed' | 'olderVersionInstalled'; packageName: string; label: string }
   | { state: 'notInstalled' | 'unreadable' };
 
-export interface StorageGateway {
+interface StorageGateway {
   /** Of internal storage. It needs no permission. */
   getStorageTotals(): Promise<StorageTotals>;
   /** Rejects for a file, a link and a directory that has entries. */

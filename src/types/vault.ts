@@ -76,7 +76,7 @@ export type VaultActivity =
   | { state: 'finished'; report: VaultReport };
 
 /** Writes in the app's private directory that survive a power loss. */
-export interface DurableFiles {
+interface DurableFiles {
   /** Creates or truncates `path`. Creates its directory if that is missing. */
   createFile(path: string): Promise<void>;
   appendBytes(path: string, bytes: Bytes): Promise<void>;
@@ -110,7 +110,7 @@ export interface GalleryPhoto {
 }
 
 /** MediaStore's images. Without all-files access it holds only the photos that this app created. */
-export interface MediaStore {
+interface MediaStore {
   findPhotosBySize(sizeBytes: number): Promise<GalleryPhoto[]>;
   findPhoto(uri: string): Promise<GalleryPhoto | null>;
   /** Without the `mediaLocation` permission, another app's photo has its GPS tags zeroed. */
@@ -126,14 +126,14 @@ export interface MediaStore {
   deletePendingPhotos(): Promise<void>;
 }
 
-export interface ImageProcessor {
+interface ImageProcessor {
   /** Returns an upright JPEG without metadata, and writes no file. Rejects for a truncated image. */
   renderJpeg(path: string, maxPixelCount: number): Promise<Bytes>;
   /** Drops the decoded images that the Image component has cached. */
   clearImageCache(): Promise<void>;
 }
 
-export interface AppStorage {
+interface AppStorage {
   /** Erases all of the app's data, and ends the process. */
   clearAppData(): Promise<void>;
   /** Closes the screen that Android's Settings opens for "Clear storage". */
