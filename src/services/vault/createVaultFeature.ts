@@ -34,7 +34,7 @@ export function createVaultFeature(
     session,
     gallery,
   };
-  const { deleteLeftoverPlaintext, ...transfers } = createVaultTransfers({
+  const { deleteLeftoverPlaintextIfIdle, ...transfers } = createVaultTransfers({
     ...shared,
     importer: createPhotoImporter(shared),
   });
@@ -59,8 +59,10 @@ export function createVaultFeature(
   const worker: BackgroundWorker = {
     async recoverState() {
       await attemptLimiter.loadStatus();
-      if (await directory.findFile(KEY_FILE_NAME)) void deleteLeftoverPlaintext();
+      if (await directory.findFile(KEY_FILE_NAME)) void deleteLeftoverPlaintextIfIdle();
     },
+    // The process can live for weeks, so a failed clean-up must not wait for the next start.
+    runDueJobs: deleteLeftoverPlaintextIfIdle,
   };
   return { services: { vault, appStorage: context.appStorage }, worker };
 }

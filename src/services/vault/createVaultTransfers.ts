@@ -1,4 +1,11 @@
-import type { BatchReport, ImportedOriginal, ImportReport, PickedPhoto } from '../../types/vault';
+import type {
+  BatchReport,
+  ImportedOriginal,
+  ImportReport,
+  PickedPhoto,
+  VaultActivity,
+  VaultReport,
+} from '../../types/vault';
 import { createLazyValue } from '../../utils/concurrency';
 import type { ServiceContext } from '../serviceContext';
 import type { BatchRunner } from './createBatchRunner';
@@ -27,14 +34,31 @@ export function createVaultTransfers(dependencies: VaultTransferDependencies) {
   const { diagnostics, mediaStore, permissions, photoPicker } = dependencies;
   const { batchRunner, gallery, importer, itemIndex, session } = dependencies;
 
-  const recordCleanupError = (error: unknown) =>
-    diagnostics.recordError('vault.cleanupFailed', error);
+  const cleanup = createLazyValue(() =>
+    importer.deletePickerCopies().finally(() => mediaStore.deletePendingPhotos()),
+  );
 
-  /** Runs once in each process, before any batch creates such files. */
-  const deleteLeftoverPlaintext = createLazyValue(async () => {
-    await importer.deletePickerCopies().catch(recordCleanupError);
-    await mediaStore.deletePendingPhotos().catch(recordCleanupError);
-  }).getValue;
+  /** Deletes picker copies and unfinished restores. After a success, further calls do nothing. */
+  function deleteLeftoverPlaintext() {
+    return cleanup.getValue().catch(error => diagnostics.recordError('vault.cleanupFailed', error));
+  }
+
+  async function runTransfer(
+    initialActivity: VaultActivity,
+    transfer: (itemFiles: ItemFiles) => Promise<VaultReport | null>,
+  ) {
+    const itemFiles = session.getItemFiles();
+    return batchRunner.runBatch(initialActivity, async () => {
+      // A clean-up that is still running would delete the files of this batch.
+      await deleteLeftoverPlaintext();
+      try {
+        return await transfer(itemFiles);
+      } finally {
+        cleanup.invalidateValue();
+        await deleteLeftoverPlaintext();
+      }
+    });
+  }
 
   async function importPickedPhotos(itemFiles: ItemFiles, pickedPhotos: PickedPhoto[]) {
     const report: ImportReport = {
@@ -61,15 +85,13 @@ export function createVaultTransfers(dependencies: VaultTransferDependencies) {
     return { ...report, failedCount };
   }
 
-  async function runItemBatch<Input>(
+  function runItemBatch<Input>(
     operation: BatchReport['operation'],
     inputs: Input[],
     processInput: (input: Input, itemFiles: ItemFiles) => Promise<void>,
   ) {
-    const itemFiles = session.getItemFiles();
     const progress = { operation, completedCount: 0, totalCount: inputs.length };
-    return batchRunner.runBatch({ state: 'running', ...progress }, async () => {
-      await deleteLeftoverPlaintext();
+    return runTransfer({ state: 'running', ...progress }, async itemFiles => {
       const counts = await batchRunner.processInputs(operation, inputs, input =>
         processInput(input, itemFiles),
       );
@@ -83,21 +105,17 @@ export function createVaultTransfers(dependencies: VaultTransferDependencies) {
   }
 
   return {
-    deleteLeftoverPlaintext,
+    /** A running batch needs its plaintext, and deletes it when it ends. */
+    async deleteLeftoverPlaintextIfIdle() {
+      if (!batchRunner.isBusy()) await deleteLeftoverPlaintext();
+    },
 
     /** Shows the picker and encrypts the chosen photos. It deletes no original. */
-    async importPhotos() {
-      const itemFiles = session.getItemFiles();
-      return batchRunner.runBatch({ state: 'picking' }, async () => {
-        await deleteLeftoverPlaintext();
-        try {
-          const pickedPhotos = await photoPicker.pickPhotos();
-          return pickedPhotos.length > 0 ? await importPickedPhotos(itemFiles, pickedPhotos) : null;
-        } finally {
-          await importer.deletePickerCopies().catch(recordCleanupError);
-        }
-      });
-    },
+    importPhotos: () =>
+      runTransfer({ state: 'picking' }, async itemFiles => {
+        const pickedPhotos = await photoPicker.pickPhotos();
+        return pickedPhotos.length > 0 ? importPickedPhotos(itemFiles, pickedPhotos) : null;
+      }),
 
     deleteOriginals: (originals: ImportedOriginal[]) =>
       runItemBatch('deleteOriginals', originals, async ({ itemId, uri }, itemFiles) =>

@@ -92,6 +92,19 @@ describe('import', () => {
     expect(listTemporaryPlaintext(phone)).toEqual([]);
   });
 
+  it('retries a failed deletion of the picker copy in the periodic job', async () => {
+    const { phone } = await createVaultTestApp();
+    const deleteFile = jest
+      .spyOn(phone.fileSystem, 'deleteFile')
+      .mockRejectedValue(new Error('EIO'));
+    await importPhotos(phone, addGalleryPhoto(phone).path);
+    deleteFile.mockRestore();
+
+    await phone.periodicJob.runJob();
+
+    expect(listTemporaryPlaintext(phone)).toEqual([]);
+  });
+
   it('offers no deletion if the disk silently corrupts the encrypted photo', async () => {
     const { phone, vault } = await createVaultTestApp();
     const { appendBytes } = phone.durableFiles;

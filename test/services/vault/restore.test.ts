@@ -24,6 +24,14 @@ it('moves a photo of several chunks back to its path, byte for byte', async () =
   await restoreAllItems(phone);
 
   expect(await phone.fileSystem.hashFile(path)).toBe(sha256);
+});
+
+it('deletes the files of a restored item', async () => {
+  const { phone } = await createVaultTestApp();
+  await hidePhoto(phone);
+
+  await restoreAllItems(phone);
+
   expect([...readVaultFiles(phone).keys()]).toEqual(['key.json']);
 });
 
