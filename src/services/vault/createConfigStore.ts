@@ -30,6 +30,18 @@ function hasValue(copy: StoredSecret, value: string): boolean {
   return copy.state === 'present' && copy.value === value;
 }
 
+/** True for a keychain entry that missed a password change or a wipe. */
+function isObsolete(config: VaultConfig, fileConfig: VaultConfig): boolean {
+  return config.vaultId !== fileConfig.vaultId || config.revision < fileConfig.revision;
+}
+
+/** While key.json cannot be read, `readConfigs` can return an obsolete keychain entry. */
+function assertNotObsolete(config: VaultConfig, fileCopy: StoredSecret) {
+  const fileConfig = parseConfig(fileCopy);
+  if (fileConfig && isObsolete(config, fileConfig))
+    throw new Error(`config with revision=${config.revision} is superseded by ${KEY_FILE_NAME}`);
+}
+
 async function readText(file: VaultFile): Promise<string> {
   return convertBytesToText(await file.readRange(0, MAX_KEY_FILE_SIZE), 'utf8');
 }
@@ -75,29 +87,30 @@ export function createConfigStore(
       const keychainConfig = parseConfig(keychainCopy);
       if (fileConfig === null || keychainConfig === null)
         return [fileConfig, keychainConfig].filter(config => config !== null);
-      const isObsolete =
-        keychainConfig.vaultId !== fileConfig.vaultId ||
-        keychainConfig.revision < fileConfig.revision;
       const isIdentical = hasValue(keychainCopy, JSON.stringify(fileConfig));
-      return isObsolete || isIdentical ? [fileConfig] : [fileConfig, keychainConfig];
+      return isIdentical || isObsolete(keychainConfig, fileConfig)
+        ? [fileConfig]
+        : [fileConfig, keychainConfig];
     },
 
+    /** Never replaces a key file that is newer than `config`, or that could be. */
     async writeConfig(config: VaultConfig) {
+      const fileCopy = await readKeyFile();
+      if (fileCopy.state === 'unreadable') throw new Error(`${KEY_FILE_NAME} is unreadable`);
+      assertNotObsolete(config, fileCopy);
       await tryWriteKeychain(JSON.stringify(config));
       await writeKeyFile(JSON.stringify(config));
     },
 
-    /** Rewrites each copy that differs from `config`, which must have opened the vault. Never rejects. */
+    /** Rewrites each copy that differs from `config`. Rejects only if `config` is obsolete. */
     async repairCopies(config: VaultConfig) {
+      const fileCopy = await readKeyFile();
+      if (fileCopy.state === 'unreadable') return;
+      assertNotObsolete(config, fileCopy);
       const json = JSON.stringify(config);
-      try {
-        if (!hasValue(await secretStore.readSecret('vault'), json)) await tryWriteKeychain(json);
-        const fileCopy = await readKeyFile();
-        // A file that could not be read may be newer than config.
-        if (fileCopy.state !== 'unreadable' && !hasValue(fileCopy, json)) await writeKeyFile(json);
-      } catch (error) {
-        diagnostics.recordError('vault.repairFailed', error);
-      }
+      if (!hasValue(await secretStore.readSecret('vault'), json)) await tryWriteKeychain(json);
+      if (hasValue(fileCopy, json)) return;
+      await writeKeyFile(json).catch(error => diagnostics.recordError('vault.repairFailed', error));
     },
 
     async deleteConfig() {

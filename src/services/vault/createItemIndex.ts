@@ -1,6 +1,7 @@
 import { createStoredValue } from '../../db/createStoredValue';
 import type { VaultItemRepository } from '../../db/vaultItemRepository';
 import { splitIntoChunks } from '../../utils/collections';
+import { createMutex } from '../../utils/concurrency';
 import type { ServiceContext } from '../serviceContext';
 import { KEY_FILE_NAME } from './createConfigStore';
 import { ITEM_FILE_KINDS, type ItemFileKind, type ItemFiles } from './createItemFiles';
@@ -23,14 +24,24 @@ export type ItemIndex = ReturnType<typeof createItemIndex>;
 /** Keeps the rows in agreement with the files, which are the source of truth. */
 export function createItemIndex(dependencies: ItemIndexDependencies) {
   const { database, diagnostics, directory, itemRepository } = dependencies;
-  // It is true only between updates, and is lost with the database. It saves a listing at each unlock.
-  const consistencyFlag = createStoredValue<boolean>(database, 'vault.isIndexConsistent');
+  // The directory's modification time when the rows last agreed with it. It saves a listing at each
+  // unlock. A flag would not do: a power loss can undo the last transactions and keep the files.
+  const indexedTime = createStoredValue<number>(database, 'vault.indexedModifiedAtMs');
+  // A repair deletes temporary files, so it must not overlap a write.
+  const runExclusive = createMutex();
+
+  async function isConsistent(): Promise<boolean> {
+    const indexedTimeMs = await indexedTime.readValue();
+    return indexedTimeMs !== null && indexedTimeMs === (await directory.findModifiedAtMs());
+  }
 
   /** A full disk must not stop a deletion, so a failure is only logged. */
-  function tryStoreFlag(isConsistent: boolean) {
-    return consistencyFlag
-      .writeValue(isConsistent)
-      .catch(error => diagnostics.recordError('vault.flagWriteFailed', error));
+  async function tryStoreConsistency(isNowConsistent: boolean) {
+    try {
+      await indexedTime.writeValue(isNowConsistent ? await directory.findModifiedAtMs() : null);
+    } catch (error) {
+      diagnostics.recordError('vault.consistencyWriteFailed', error);
+    }
   }
 
   async function deleteItem(id: string) {
@@ -72,33 +83,36 @@ export function createItemIndex(dependencies: ItemIndexDependencies) {
 
     hasPhotoFiles: async () => listItemIds(await directory.listFileNames(), 'photo').length > 0,
 
-    /** Rebuilds lost rows and removes the remains of interrupted work. No update may be running. */
-    async repairIndex(itemFiles: ItemFiles) {
-      try {
-        if (await consistencyFlag.readValue()) return;
-        await reconcileRows(itemFiles);
-        await tryStoreFlag(true);
-      } catch (error) {
-        // With no rows, the vault would look empty although it may not be.
-        if ((await itemRepository.getTotals()).itemCount === 0) throw error;
-        diagnostics.recordError('vault.indexRepairFailed', error);
-      }
-    },
+    /** Rebuilds lost rows and removes the remains of interrupted work. */
+    repairIndex: (itemFiles: ItemFiles) =>
+      runExclusive(async () => {
+        try {
+          if (await isConsistent()) return;
+          await reconcileRows(itemFiles);
+          await tryStoreConsistency(true);
+        } catch (error) {
+          // With no rows, the vault would look empty although it may not be.
+          if ((await itemRepository.getTotals()).itemCount === 0) throw error;
+          diagnostics.recordError('vault.indexRepairFailed', error);
+        }
+      }),
 
     /** Runs `update`. If it is interrupted or reports failures, the next unlock repairs the index. */
-    async runUpdate<Result extends { failedCount: number }>(update: () => Promise<Result>) {
-      const wasConsistent = await consistencyFlag.readValue();
-      await tryStoreFlag(false);
-      const result = await update();
-      if (wasConsistent && result.failedCount === 0) await tryStoreFlag(true);
-      return result;
-    },
+    runUpdate: <Result extends { failedCount: number }>(update: () => Promise<Result>) =>
+      runExclusive(async () => {
+        const wasConsistent = await isConsistent();
+        await tryStoreConsistency(false);
+        const result = await update();
+        if (wasConsistent && result.failedCount === 0) await tryStoreConsistency(true);
+        return result;
+      }),
 
-    async deleteAllItems() {
-      await tryStoreFlag(false);
-      for (const fileName of await directory.listFileNames())
-        if (fileName !== KEY_FILE_NAME) await directory.deleteFile(fileName);
-      await itemRepository.removeAllItems();
-    },
+    deleteAllItems: () =>
+      runExclusive(async () => {
+        await tryStoreConsistency(false);
+        for (const fileName of await directory.listFileNames())
+          if (fileName !== KEY_FILE_NAME) await directory.deleteFile(fileName);
+        await itemRepository.removeAllItems();
+      }),
   };
 }

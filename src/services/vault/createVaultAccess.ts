@@ -68,7 +68,7 @@ export function createVaultAccess(dependencies: VaultAccessDependencies) {
 
   async function openItemFiles(masterKeyBytes: Bytes) {
     const itemFiles = createItemFiles(directory, await createVaultCipher(crypto, masterKeyBytes));
-    // A running batch has temporary files that a repair would delete.
+    // A repair would wait for the batch to end.
     if (!batchRunner.isBusy()) {
       await itemIndex.repairIndex(itemFiles);
       await batchRunner.loadImportReport();
@@ -119,14 +119,13 @@ export function createVaultAccess(dependencies: VaultAccessDependencies) {
         if (key === null) return outcome;
         const { config, masterKeyBytes } = key;
         const revisions = (await configStore.readConfigs()).map(copy => copy.revision);
+        const revision = Math.max(config.revision, ...revisions) + 1;
+        const wrappedKey = await wrapMasterKey(crypto, masterKeyBytes, newPassword);
         try {
-          await configStore.writeConfig({
-            ...config,
-            ...(await wrapMasterKey(crypto, masterKeyBytes, newPassword)),
-            revision: Math.max(config.revision, ...revisions) + 1,
-          });
+          await configStore.writeConfig({ ...config, ...wrappedKey, revision });
         } catch (error) {
-          await configStore.repairCopies(config);
+          // Either copy can already hold newPassword, so this restores currentPassword.
+          await configStore.repairCopies({ ...config, revision });
           throw error;
         }
         return outcome;
@@ -135,10 +134,10 @@ export function createVaultAccess(dependencies: VaultAccessDependencies) {
     /** The caller verifies the owner. The key goes last, so an interrupted wipe leaves a vault that opens. */
     wipeVault: () =>
       changeStatus(async () => {
+        session.lockVault();
         await batchRunner.stopBatch();
         await itemIndex.deleteAllItems();
         await configStore.deleteConfig();
-        session.lockVault();
         await batchRunner.dismissReport();
         await attemptLimiter.resetAttempts();
       }),

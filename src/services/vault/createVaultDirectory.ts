@@ -45,6 +45,11 @@ export function createVaultDirectory({
     /** A missing file is no error. */
     deleteFile,
 
+    /** Changes whenever a file is created, renamed or deleted. Null if the directory is missing. */
+    async findModifiedAtMs(): Promise<number | null> {
+      return (await fileSystem.getEntry(await getDirectoryPath()))?.modifiedAtMs ?? null;
+    },
+
     async listFileNames(): Promise<string[]> {
       const directoryPath = await getDirectoryPath();
       if ((await fileSystem.getEntry(directoryPath)) === null) return [];

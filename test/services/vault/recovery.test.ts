@@ -71,6 +71,21 @@ it('rebuilds the rows with their sizes, dates and order', async () => {
   expect(await reopenedVault.listItems()).toEqual(expectedRows);
 });
 
+it('lists a photo whose row a power loss has undone', async () => {
+  const { phone, restartAndUnlock } = await createVaultTestApp();
+  const { images } = phone.state.getSections().databases as { images: Map<string, unknown> };
+  phone.databaseDriver.exportDatabases();
+  const imageBeforeImport = images.get('quillon.db');
+  phone.clock.advanceTime(1000);
+  const { item } = await hidePhoto(phone);
+  deleteDatabase(phone);
+  images.set('quillon.db', imageBeforeImport);
+
+  const vault = await restartAndUnlock();
+
+  expect(await vault.listItems()).toMatchObject([{ id: item.id }]);
+});
+
 it('recovers a photo whose other three files are damaged', async () => {
   const { phone, restartAndUnlock } = await createVaultTestApp();
   const { item, sha256 } = await hidePhoto(phone);
@@ -116,4 +131,35 @@ it('does not list the directory at an ordinary unlock', async () => {
   await vault.unlockVault(PASSWORD);
 
   expect(readDirectory).not.toHaveBeenCalledWith(VAULT_PATH);
+});
+
+describe('with the keychain entry of a wiped vault', () => {
+  /** The next `failedReadCount` reads of key.json fail, so only that entry seems to exist. */
+  async function createSecondVault(failedReadCount: number) {
+    const app = await createVaultTestApp();
+    const { phone, vault } = app;
+    phone.secretStore.setAvailable(false);
+    await vault.wipeVault();
+    await vault.setUpVault(PASSWORD);
+    const { item } = await hidePhoto(phone, 'beach.jpg');
+    phone.secretStore.setAvailable(true);
+    const readBytes = jest.spyOn(phone.fileSystem, 'readBytes');
+    for (let index = 0; index < failedReadCount; index += 1)
+      readBytes.mockRejectedValueOnce(new Error('EIO'));
+    return { ...app, item };
+  }
+
+  it('does not unlock with its master key after a read error', async () => {
+    const { vault } = await createSecondVault(1);
+
+    await expect(vault.unlockVault(PASSWORD)).rejects.toThrow('superseded');
+  });
+
+  it.each([1, 2, 3])('a password change keeps key.json after %i read errors', async errorCount => {
+    const { vault, item, restartAndUnlock } = await createSecondVault(errorCount);
+
+    await vault.changePassword(PASSWORD, 'granite owl 77').catch(() => undefined);
+
+    expect(await (await restartAndUnlock()).loadName(item)).toBe('beach.jpg');
+  });
 });
