@@ -3,6 +3,7 @@ import type { VaultConfig } from '../../types/vault';
 import { convertBytesToText, convertTextToBytes } from '../../utils/encoding';
 import { createSalt, deriveSecretBytes, isEqualInConstantTime } from '../secrets/secretHashing';
 
+/** Every derived key depends on it, so a new format must keep this value for existing files. */
 export const FORMAT_VERSION = 1;
 export const NONCE_LENGTH = 12;
 const KEY_LENGTH = 32;

@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { computeSha256 } from '../../../dev/fakes/content';
+import type { FakePhone } from '../../../dev/fakes/createFakePhone';
 import { buildPhotoContent } from '../../../dev/fakes/vault/photoContent';
 import expectedFixture from '../../fixtures/vault-v1/expected.json';
 import { createTestApp } from '../../support/createTestApp';
@@ -18,6 +19,9 @@ import {
 const FIXTURE_DIRECTORY = path.join(__dirname, '../../fixtures/vault-v1/vault');
 
 const computeBufferSha256 = (buffer: Buffer) => computeSha256(new Uint8Array(buffer));
+
+const readKeyFile = ({ fileSystem }: FakePhone) =>
+  JSON.parse(Buffer.from(fileSystem.readFile(KEY_FILE_PATH)).toString());
 
 function readFixtureFiles() {
   const readFile = (name: string) =>
@@ -40,9 +44,17 @@ it('writes files that a reader of the format page decrypts', async () => {
   });
 });
 
+it('ignores unknown fields in key.json', async () => {
+  const { phone, restartAndUnlock } = await createVaultTestApp();
+  phone.fileSystem.writeFile(KEY_FILE_PATH, JSON.stringify({ ...readKeyFile(phone), newField: 1 }));
+  phone.secretStore.loseKeystoreKey();
+
+  expect((await restartAndUnlock()).isUnlocked()).toBe(true);
+});
+
 it('stores a passwordHash that does not unwrap the master key', async () => {
   const { phone } = await createVaultTestApp();
-  const config = JSON.parse(Buffer.from(phone.fileSystem.readFile(KEY_FILE_PATH)).toString());
+  const config = readKeyFile(phone);
   const passwordHash = Buffer.from(config.passwordHash, 'base64');
   const keyWrapped = Buffer.from(config.keyWrapped, 'base64');
 
