@@ -14,29 +14,34 @@ export function createUsageGoalRepository(database: Database, changes: Changes) 
   return {
     listGoals: (today: LocalDate) =>
       database.query<GoalProgress>(
-        `SELECT goal.*, COALESCE(label, goal.packageName) AS label, COALESCE(foregroundMs, 0) AS todayMs
+        `SELECT goal.*, notifiedOn, COALESCE(label, goal.packageName) AS label,
+            COALESCE(foregroundMs, 0) AS todayMs
           FROM usageGoals AS goal
+          LEFT JOIN usageGoalNotifications USING (packageName)
           LEFT JOIN usageLabels USING (packageName)
           LEFT JOIN usageDays AS day ON day.date = ? AND day.packageName = goal.packageName
           ORDER BY label COLLATE NOCASE`,
         [today],
       ),
 
-    /** An existing goal keeps its `notifiedOn`, and is untouched if the limit is the same. */
-    saveGoal: ({ packageName, dailyLimitMin, notifiedOn, startedOn }: UsageGoal) =>
+    /** An existing goal is untouched if the limit is the same. */
+    saveGoal: ({ packageName, dailyLimitMin, startedOn }: Omit<UsageGoal, 'notifiedOn'>) =>
       executeChange(
-        `INSERT INTO usageGoals (packageName, dailyLimitMin, notifiedOn, startedOn) VALUES (?, ?, ?, ?)
+        `INSERT INTO usageGoals (packageName, dailyLimitMin, startedOn) VALUES (?, ?, ?)
           ON CONFLICT (packageName) DO UPDATE
           SET dailyLimitMin = excluded.dailyLimitMin, startedOn = excluded.startedOn
           WHERE dailyLimitMin != excluded.dailyLimitMin`,
-        [packageName, dailyLimitMin, notifiedOn, startedOn],
+        [packageName, dailyLimitMin, startedOn],
       ),
 
-    setNotifiedOn: (packageName: string, date: LocalDate | null) =>
-      executeChange('UPDATE usageGoals SET notifiedOn = ? WHERE packageName = ?', [
-        date,
-        packageName,
-      ]),
+    setNotifiedOn: (packageName: string, date: LocalDate) =>
+      executeChange(
+        'INSERT OR REPLACE INTO usageGoalNotifications (packageName, notifiedOn) VALUES (?, ?)',
+        [packageName, date],
+      ),
+
+    clearNotifiedOn: (packageName: string) =>
+      executeChange('DELETE FROM usageGoalNotifications WHERE packageName = ?', [packageName]),
 
     deleteGoal: (packageName: string) =>
       executeChange('DELETE FROM usageGoals WHERE packageName = ?', [packageName]),

@@ -27,6 +27,7 @@ export function createUsageHistoryRepository(database: Database) {
       await database.execute([
         { sql: 'DELETE FROM deviceDays WHERE date < ?', parameters: [date] },
         { sql: 'DELETE FROM usageDays WHERE date < ?', parameters: [date] },
+        { sql: 'DELETE FROM usageGoalNotifications WHERE notifiedOn < ?', parameters: [date] },
         {
           sql: `DELETE FROM usageLabels WHERE packageName NOT IN
             (SELECT packageName FROM usageDays UNION SELECT packageName FROM usageGoals)`,

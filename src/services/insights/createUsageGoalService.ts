@@ -31,7 +31,7 @@ export function createUsageGoalService(
       .catch(error => diagnostics.recordError('insights.checkGoals', error));
   }
 
-  async function saveGoal(goal: UsageGoal) {
+  async function saveGoal(goal: Omit<UsageGoal, 'notifiedOn'>) {
     await usageHistoryRepository.saveLabels(
       await findInstalledApps(appInventory, [goal.packageName]),
     );
@@ -73,7 +73,7 @@ export function createUsageGoalService(
           `dailyLimitMin must be an integer from 1 to ${MAX_DAILY_LIMIT_MIN}, got ${dailyLimitMin}`,
         );
       }
-      await saveGoal({ packageName, dailyLimitMin, notifiedOn: null, startedOn: getToday() });
+      await saveGoal({ packageName, dailyLimitMin, startedOn: getToday() });
     },
 
     async removeGoal(packageName: string) {

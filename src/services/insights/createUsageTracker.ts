@@ -2,7 +2,13 @@ import type { GoalProgress } from '../../types/insights';
 import type { LocalDate } from '../../types/timeZone';
 import { createMutex } from '../../utils/concurrency';
 import { addCalendarDays, getLocalInstantMs } from '../../utils/localTime';
-import { getLimitMs, getNextCheckDelayMs, hasNotified, isGoalExceeded } from './goalRules';
+import {
+  getLimitMs,
+  getNextCheckDelayMs,
+  hasNotified,
+  isGoalExceeded,
+  MIN_CHECK_DELAY_MS,
+} from './goalRules';
 import type { InsightsContext } from './insightsContext';
 import { pullDataUsage, type DataUsagePullDependencies } from './pullDataUsage';
 import { pullScreenTime, type ScreenTimePullDependencies } from './pullScreenTime';
@@ -47,7 +53,7 @@ export function createUsageTracker(dependencies: UsageTrackerDependencies) {
         target: { screen: 'appUsage', packageName },
       });
     } catch (error) {
-      await usageGoalRepository.setNotifiedOn(packageName, goal.notifiedOn);
+      await usageGoalRepository.clearNotifiedOn(packageName);
       throw error;
     }
   }
@@ -77,9 +83,11 @@ export function createUsageTracker(dependencies: UsageTrackerDependencies) {
     checkGoals: () =>
       runScreenTimeExclusive(async () => {
         const goals = await usageGoalRepository.listGoals(getToday());
-        if (goals.length > 0 && (await permissions.checkPermission('usageAccess')))
-          await updateScreenTime();
-        else goalTimer.cancelTimer();
+        if (goals.length === 0 || !(await permissions.checkPermission('usageAccess')))
+          return goalTimer.cancelTimer();
+        // Retries a pull that fails. One that succeeds replaces this timer.
+        goalTimer.startTimer(MIN_CHECK_DELAY_MS);
+        await updateScreenTime();
       }),
 
     deleteExpiredHistory: () =>

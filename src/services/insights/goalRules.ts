@@ -4,7 +4,7 @@ import { addCalendarDays } from '../../utils/localTime';
 import { MINUTE_MS, SECOND_MS } from '../../utils/units';
 
 /** Bounds both the rate of checks and the lateness of a notification. */
-const MIN_CHECK_DELAY_MS = 30 * SECOND_MS;
+export const MIN_CHECK_DELAY_MS = 30 * SECOND_MS;
 
 export interface GoalRecord {
   keptDayCount: number;

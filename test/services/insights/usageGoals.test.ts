@@ -92,6 +92,16 @@ describe('once a day', () => {
     expect(listGoalNotifications(phone)).toHaveLength(1);
   });
 
+  it('notifies once when the goal is removed and set again', async () => {
+    const { phone, services } = await createAppWithGoal();
+    await exceedGoal(phone);
+
+    await services.usageGoals.removeGoal(CLIPS.packageName);
+    await services.usageGoals.setGoal(CLIPS.packageName, LIMIT_MIN);
+
+    expect(listGoalNotifications(phone)).toHaveLength(1);
+  });
+
   it('does not notify again when travel sets the date back', async () => {
     const { phone } = await createAppWithGoal({ now: '2026-06-10T01:00:00Z' });
     await exceedGoal(phone);
@@ -198,6 +208,17 @@ describe('between periodic jobs', () => {
     phone.appProcess.killProcess();
 
     await showAppFor(phone, CLIPS, LIMIT_MS + MINUTE_MS);
+
+    expect(listGoalNotifications(phone)).toHaveLength(1);
+  });
+
+  it('goes on checking after Android refused a query', async () => {
+    const { phone } = await createAppWithGoal();
+    phone.usageGateway.setFailing(true);
+    await showAppFor(phone, CLIPS, LIMIT_MS + 10 * SECOND_MS);
+    phone.usageGateway.setFailing(false);
+
+    await showAppFor(phone, CLIPS, 50 * SECOND_MS);
 
     expect(listGoalNotifications(phone)).toHaveLength(1);
   });

@@ -20,9 +20,10 @@ export const INSIGHTS_SCHEMA = [
   `CREATE TABLE usageGoals (
     packageName TEXT PRIMARY KEY,
     dailyLimitMin INTEGER NOT NULL,
-    notifiedOn TEXT,
     startedOn TEXT NOT NULL
   )`,
+  // UsageGoal.notifiedOn has its own table, so that it outlives the removal of the goal.
+  'CREATE TABLE usageGoalNotifications (packageName TEXT PRIMARY KEY, notifiedOn TEXT NOT NULL)',
   `CREATE TABLE screenTimeCursor (
     id INTEGER PRIMARY KEY CHECK (id = 1),
     pulledUntilMs INTEGER NOT NULL,
