@@ -4,7 +4,7 @@ import type { DataSourceUsage, DataVolume, NetworkType } from '../types/insights
 import type { LocalDate } from '../types/timeZone';
 import { createStoredValue } from './createStoredValue';
 
-/** The day that the last pull left unfinished, and the instant at which it began. */
+/** The first day whose traffic was not final at the last pull, and the instant at which it began. */
 export interface DataUsageCursor {
   date: LocalDate;
   startMs: number;

@@ -2,7 +2,7 @@ import type { DataUsageCursor, DayTraffic } from '../../db/dataUsageRepository';
 import type { NetworkType, TimeRange } from '../../types/insights';
 import type { LocalDate } from '../../types/timeZone';
 import { addCalendarDays, getLocalDate, getLocalInstantMs } from '../../utils/localTime';
-import { DAY_MS } from '../../utils/units';
+import { DAY_MS, HOUR_MS } from '../../utils/units';
 import { attributeTraffic, listSourcePackageNames } from './attributeTraffic';
 import { findInstalledApps } from './findInstalledApps';
 import type { InsightsContext } from './insightsContext';
@@ -10,6 +10,8 @@ import { getFirstDateOfMonth } from './usageDates';
 
 const NETWORK_TYPES: NetworkType[] = ['mobile', 'wifi'];
 const MAX_BACKFILL_MS = 45 * DAY_MS;
+/** A day's traffic changes until the bucket that spans its end has closed and has been recorded. */
+const FINALIZATION_DELAY_MS = 3 * HOUR_MS;
 
 export type DataUsagePullDependencies = Pick<
   InsightsContext,
@@ -84,7 +86,7 @@ export async function pullDataUsage(dependencies: DataUsagePullDependencies) {
     const nextDate = addCalendarDays(day.date, 1);
     const endMs = Math.max(day.startMs, getLocalInstantMs(timeZone, nextDate));
     days.push(...(await readDayTraffic(dependencies, { ...day, endMs }, vpnPackageNames)));
-    cursor = day;
+    if (day.startMs <= nowMs - FINALIZATION_DELAY_MS) cursor = day;
     day = { date: nextDate, startMs: endMs };
   }
   await saveNewSourceLabels(dependencies, days, cursor.date);

@@ -83,6 +83,17 @@ it('completes the day of the last pull after a gap', async () => {
   expect(await pullMobileBytes(services)).toEqual({ Clips: 1000 });
 });
 
+it('includes traffic that Android assigns to yesterday only after midnight', async () => {
+  const { phone, services } = await createUsageApp({ now: '2026-06-10T00:10:00Z' });
+  await services.usageTracker.pullUsage();
+
+  const timestampMs = Date.parse('2026-06-09T23:50:00Z');
+  phone.usageGateway.addTransfer({ ...CLIPS_TRANSFER, timestampMs });
+  phone.clock.advanceTime(8 * HOUR_MS);
+
+  expect(await pullMobileBytes(services)).toEqual({ Clips: 500 });
+});
+
 it.each(['Asia/Tokyo', 'America/Los_Angeles'])(
   'counts each hour once after travel to %s',
   async zoneName => {
