@@ -19,7 +19,7 @@ export type UsageEvent =
 
 export interface LastUse {
   packageName: string;
-  /** 0 if the app has never been on screen. */
+  /** 0, or another time before Android's history, if the app has never been on screen. */
   lastUsedAtMs: number;
   /** The start of the period that Android's record covers. */
   recordedSinceMs: number;

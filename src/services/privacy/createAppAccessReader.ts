@@ -57,9 +57,10 @@ export function createAppAccessReader(
       const lastUses = await usageGateway.queryLastUses(nowMs - USAGE_HISTORY_MS, nowMs);
       // Android reports a failure as an empty result. A real one includes at least this app.
       if (lastUses.length === 0) throw new Error('queryLastUses returned no records');
-      const usedApps = lastUses.filter(lastUse => lastUse.lastUsedAtMs > 0);
+      const recordedSinceMs = Math.min(...lastUses.map(lastUse => lastUse.recordedSinceMs));
+      const usedApps = lastUses.filter(lastUse => lastUse.lastUsedAtMs > recordedSinceMs);
       return {
-        recordedSinceMs: Math.min(...lastUses.map(lastUse => lastUse.recordedSinceMs)),
+        recordedSinceMs,
         lastUsedAtMsByPackage: new Map(usedApps.map(app => [app.packageName, app.lastUsedAtMs])),
       };
     },

@@ -94,6 +94,16 @@ describe('unused apps', () => {
     expect(findings).toEqual([]);
   });
 
+  it('does not count from a last use that precedes the history of the phone', async () => {
+    const { findings } = await checkPhone(phone => {
+      installAppWithAccess(phone, SENSORS, { installedAtMs: getPastTimeMs(phone, 200) });
+      phone.usageGateway.setRecordedSince(getPastTimeMs(phone, 3));
+      phone.usageGateway.setLastUsedAt(TRAIL_LOG.packageName, Date.parse('1970-01-01T00:00:05Z'));
+    });
+
+    expect(findings).toEqual([]);
+  });
+
   it('needs usage access', async () => {
     const { services } = await createTestApp({ deniedPermissions: ['usageAccess'] });
 
