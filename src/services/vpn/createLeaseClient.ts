@@ -14,7 +14,7 @@ export function createLeaseClient({
   runBackgroundTask,
   diagnostics,
 }: Pick<ServiceContext, 'vpnApi' | 'runBackgroundTask' | 'diagnostics'>) {
-  /** Pooled connections break when a tunnel stops, so the first request after that often fails. */
+  /** Routes change when a tunnel stops, so the first request after that can fail. */
   async function requestUntilReply(
     request: VpnLeaseRequest,
     signal: AbortSignal,

@@ -81,8 +81,6 @@ export function createVpnConnection(
   }
 
   async function establishTunnel(signal: AbortSignal) {
-    if (!(await permissions.checkPermission('vpn'))) throw new VpnError('PERMISSION_DENIED');
-    if ((await connectivity.getConnection()).type === 'none') throw new VpnError('OFFLINE');
     const configuration = await requestConfiguration(signal);
     throwIfAborted(signal);
     try {
@@ -105,6 +103,11 @@ export function createVpnConnection(
   return {
     requestedRegion: initialSession.region,
     getSession: () => session,
+
+    async assertCanConnect() {
+      if (!(await permissions.checkPermission('vpn'))) throw new VpnError('PERMISSION_DENIED');
+      if ((await connectivity.getConnection()).type === 'none') throw new VpnError('OFFLINE');
+    },
 
     /** Resolves after the first handshake. */
     openTunnel: () =>

@@ -136,6 +136,8 @@ export function createVpnService(dependencies: VpnServiceDependencies): VpnState
       const save = reporter.saveSession(connection.getSession());
       return startAttempt(connection, async () => {
         await Promise.all([teardown, save, synchronizeMonitor()]);
+        // When a tunnel stops, Android reports no network until the one under it takes over.
+        if (previousConnection === null) await connection.assertCanConnect();
         await connection.openTunnel();
       });
     },

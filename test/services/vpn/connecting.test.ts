@@ -55,12 +55,19 @@ describe('a successful session', () => {
     expect(vpn.getState()).toMatchObject({ state: 'connected', region: 'de-fra' });
   });
 
-  it('holds the monitor, and no background task, while connected', async () => {
+  it('holds the monitor while connected', async () => {
     const { phone, services } = await createTestApp();
 
     await services.vpn.connect('de-fra');
 
     expect(phone.backgroundGateway.isMonitorRunning('vpn')).toBe(true);
+  });
+
+  it('holds no background task while connected', async () => {
+    const { phone, services } = await createTestApp();
+
+    await services.vpn.connect('de-fra');
+
     expect(phone.backgroundGateway.getActiveTaskCount()).toBe(0);
   });
 
@@ -184,6 +191,18 @@ describe('one session at a time', () => {
     await services.vpn.connect('us-nyc');
 
     expect(transitions).toEqual(['stopped', 'started']);
+    expect(services.vpn.getState()).toMatchObject({ state: 'connected', region: 'us-nyc' });
+  });
+
+  it('changes the region although Android reports no network as the old tunnel stops', async () => {
+    const { phone, services } = await createTestApp();
+    await services.vpn.connect('de-fra');
+    jest
+      .spyOn(phone.connectivity, 'getConnection')
+      .mockResolvedValueOnce({ type: 'none', isMetered: true });
+
+    await services.vpn.connect('us-nyc');
+
     expect(services.vpn.getState()).toMatchObject({ state: 'connected', region: 'us-nyc' });
   });
 
