@@ -1,11 +1,12 @@
 export type WifiEncryption = 'open' | 'wep' | 'wpa' | 'wpa2' | 'wpa3';
 
-/** `wpaOrWpa2` is a pre-shared key whose protocol version Android did not reveal. */
+/** In the two `wpaOrWpa2` modes, Android did not reveal the protocol version. */
 export type WifiSecurity =
   | WifiEncryption
   | 'enhancedOpen'
   | 'wpaOrWpa2'
   | 'wpaEnterprise'
+  | 'wpaOrWpa2Enterprise'
   | 'wpa2Enterprise'
   | 'wpa3Enterprise'
   | 'unknown';

@@ -5,7 +5,8 @@ export interface FakeNetwork extends Pick<WifiConnection, 'hosts' | 'internetAcc
   ssid: string;
   bssid: string;
   securityType: number;
-  capabilities: string;
+  /** Null while the access point is missing from Android's cached scan results. */
+  capabilities: string | null;
 }
 
 const HOME_NETWORK: FakeNetwork = {

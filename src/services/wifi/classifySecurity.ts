@@ -47,11 +47,12 @@ export function classifySecurity({
   const advertisedSecurities = ADVERTISED_SECURITIES.filter(([, pattern]) =>
     pattern.test(capabilities ?? ''),
   ).map(([security]) => security);
+  const findWeakestMode = (...securities: WifiSecurity[]) =>
+    advertisedSecurities.find(security => securities.includes(security));
 
   // Each of these two types covers both WPA and WPA2.
-  if (securityType === SECURITY_TYPES.psk)
-    return advertisedSecurities.find(mode => mode === 'wpa' || mode === 'wpa2') ?? 'wpaOrWpa2';
+  if (securityType === SECURITY_TYPES.psk) return findWeakestMode('wpa', 'wpa2') ?? 'wpaOrWpa2';
   if (securityType === SECURITY_TYPES.eap)
-    return advertisedSecurities.includes('wpaEnterprise') ? 'wpaEnterprise' : 'wpa2Enterprise';
+    return findWeakestMode('wpaEnterprise', 'wpa2Enterprise') ?? 'wpaOrWpa2Enterprise';
   return REPORTED_SECURITIES.get(securityType) ?? advertisedSecurities[0] ?? 'unknown';
 }

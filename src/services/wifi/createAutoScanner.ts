@@ -62,7 +62,9 @@ export function createAutoScanner({
   }
 
   return async function runAutoScan() {
-    if (!isAutoScanEnabled(settings.getSettings())) return;
+    // With no monitor, the notification would remain after the phone has left the network.
+    if (!isAutoScanEnabled(settings.getSettings()))
+      return notifications.cancelNotification(NOTIFICATION_ID);
     const result = await wifi.scanNetworkIf(claimScan);
     if (result && shouldNotify(result.scan, result.previousScans)) await notifyOfIssue(result.scan);
     await cancelOutdatedNotification();

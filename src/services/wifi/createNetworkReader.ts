@@ -59,8 +59,9 @@ export function createNetworkReader({
   }
 
   async function identifyAccessPoint(connection: WifiConnection, connectionScan: WifiScan | null) {
-    // Android hides the name again when the app leaves the foreground.
-    if (connection.ssid === null && connectionScan?.ssid) return connectionScan;
+    // Android hides the access point when the app leaves the foreground, and a later radio scan can
+    // drop it from the cached results.
+    if (connection.capabilities === null && connectionScan?.ssid) return connectionScan;
     return {
       ssid: connection.ssid ?? '',
       bssidHash: connection.bssid ? await computeSaltedHash(connection.bssid.toLowerCase()) : '',

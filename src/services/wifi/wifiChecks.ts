@@ -19,6 +19,7 @@ export const SECURITY_PROFILES: Record<WifiSecurity, SecurityProfile> = {
   wpa2: { encryption: 'wpa2', status: 'pass', password: 'shared' },
   wpa3: { encryption: 'wpa3', status: 'pass', password: 'shared' },
   wpaEnterprise: { encryption: 'wpa', status: 'warn', password: 'enterprise' },
+  wpaOrWpa2Enterprise: { encryption: 'wpa', status: 'unchecked', password: 'enterprise' },
   wpa2Enterprise: { encryption: 'wpa2', status: 'pass', password: 'enterprise' },
   wpa3Enterprise: { encryption: 'wpa3', status: 'pass', password: 'enterprise' },
   unknown: { encryption: null, status: 'unchecked', password: 'unchecked' },
@@ -55,11 +56,12 @@ export type WifiCheck = ReturnType<typeof listChecks>[number];
 /** Returns the four checks of `scan` in display order. */
 export function listChecks(scan: WifiScan) {
   const profile = SECURITY_PROFILES[scan.security];
+  const encryption = scan.security === 'wpaOrWpa2Enterprise' ? 'wpaOrWpa2' : scan.security;
   const password = profile.password === 'shared' ? scan.passwordStrength : profile.password;
   const portal = getPresence(scan.captivePortal, scan.portalChecked);
   const threat = getPresence(scan.gatewayFlagged, scan.gatewayChecked);
   return [
-    createCheck('encryption', scan.security, profile.status),
+    createCheck('encryption', encryption, profile.status),
     createCheck('password', password, PASSWORD_STATUSES[password]),
     createCheck('portal', portal, PORTAL_STATUSES[portal]),
     createCheck('gateway', threat, GATEWAY_STATUSES[threat]),

@@ -52,13 +52,18 @@ it('scans a safe network silently', async () => {
   expect(getNotifications()).toEqual([]);
 });
 
-it('does nothing while it is off', async () => {
+it('does not scan while it is off', async () => {
   const app = await createClosedApp({ settings: { autoWifiScan: false } });
 
   await app.joinNetwork(wep);
 
   expect(await app.getCurrentScan()).toBeNull();
-  expect(app.phone.backgroundGateway.isMonitorRunning('wifi')).toBe(false);
+});
+
+it('holds no monitor while it is off', async () => {
+  const { phone } = await createClosedApp({ settings: { autoWifiScan: false } });
+
+  expect(phone.backgroundGateway.isMonitorRunning('wifi')).toBe(false);
 });
 
 it('sends no request before onboarding is done', async () => {
@@ -75,6 +80,26 @@ it('removes the notification when the phone leaves the network', async () => {
   await phone.appProcess.waitForEvents();
 
   expect(phone.notificationGateway.getVisibleNotifications()).toEqual([]);
+});
+
+it('removes the notification when it is turned off', async () => {
+  const { phone, services, joinNetwork } = await createClosedApp();
+  await joinNetwork(wep);
+
+  await services.settings.updateSettings({ autoWifiScan: false });
+  await flushPromises();
+
+  expect(phone.notificationGateway.getVisibleNotifications()).toEqual([]);
+});
+
+it('keeps the verdict when the access point leaves the scan results of Android 11', async () => {
+  const { phone, joinNetwork, getCurrentScan } = await createClosedApp();
+  phone.wifiGateway.setAndroid11(true);
+  await joinNetwork(wep);
+
+  await phone.wifiGateway.updateNetwork({ capabilities: null });
+
+  expect(await getCurrentScan()).toMatchObject({ verdict: 'unsafe' });
 });
 
 it('keeps the notification when a DNS server is added during the scan', async () => {

@@ -128,6 +128,12 @@ describe('without location access', () => {
     expect(await scanNetwork()).toMatchObject({ ssid: '', bssidHash: '', verdict: 'unsafe' });
   });
 
+  it.each(['home', 'enterprise'] as const)('does not assume WPA2 on the %s network', async name => {
+    const { scanNetwork } = await createAppOn(FAKE_NETWORKS[name], options);
+
+    expect(getOutcome(await scanNetwork())).toBe('partlyChecked');
+  });
+
   it('gives no verdict on Android 11, and runs the other checks', async () => {
     const { phone, scanNetwork } = await createAppOn(openWithPortal, options);
     phone.wifiGateway.setAndroid11(true);
