@@ -6,7 +6,12 @@ const TEST_DURATION_MS = 25_000;
 
 async function startTestOn(connectionType: Connection['type']) {
   const app = await renderApp({
-    preparePhone: phone => phone.connectivity.setConnectionType(connectionType),
+    preparePhone(phone) {
+      // A result reads "Today" only if the test does not run across midnight.
+      phone.timeZone.setTimeZone('UTC');
+      phone.clock.setWallClock(new Date('2026-06-10T12:00:00Z'));
+      phone.connectivity.setConnectionType(connectionType);
+    },
   });
   await openTab('Performance');
   await pressButton(/^Speed test/);
