@@ -6,8 +6,6 @@ import { createSpeedTestRoutes } from './routes/speedTestRoutes';
 import { createVpnRoutes } from './routes/vpnRoutes';
 import { createWifiRoutes } from './routes/wifiRoutes';
 
-export type EndpointSet = ReturnType<typeof createEndpointSet>;
-
 /** A stand-in for the owner's endpoints. Each area exposes its routes and its controls. */
 export function createEndpointSet() {
   const areas = {

@@ -21,7 +21,7 @@ export type VpnErrorCode =
   | 'CONNECTION_LOST';
 
 /** Android revoked the VPN or ended the process. The state becomes `disconnected`. */
-export type VpnDropCode = 'REVOKED' | 'INTERRUPTED';
+type VpnDropCode = 'REVOKED' | 'INTERRUPTED';
 
 /** Why a session ended without a request from the user. */
 export type VpnEndCode = VpnErrorCode | VpnDropCode;

@@ -58,14 +58,14 @@ export interface WifiConnection {
   isLocationEnabled: boolean;
 }
 
-export interface WifiGateway {
+interface WifiGateway {
   /** Resolves with null if the device is not on Wi-Fi. It sees the network under a VPN too. */
   getConnection(): Promise<WifiConnection | null>;
   /** Sends `wifiChanged` without the `wifi` monitor, for a screen that shows the network. */
   setObserving(isObserving: boolean): void;
 }
 
-export interface PortalProbe {
+interface PortalProbe {
   /**
    * Requests the no-content endpoint over the given network, following no redirect.
    * Resolves with the HTTP status, and rejects if no reply arrives. The caller sets the timeout.
