@@ -37,7 +37,7 @@ export interface CoverPolicy {
   unlockDeadlines: { packageName: string; deadlineMs: number }[];
 }
 
-export interface AppLockGateway {
+interface AppLockGateway {
   /** The package names are persisted. The deadlines end with the process. */
   saveCoverPolicy(policy: CoverPolicy): Promise<void>;
   getLockedPackageNames(): Promise<string[]>;
@@ -52,7 +52,7 @@ export interface Biometrics {
 }
 
 /** The PIN, pattern or password of Android's own lock screen. */
-export interface DeviceCredential {
+interface DeviceCredential {
   isCredentialSet(): Promise<boolean>;
   /** Resolves with false if the user cancels, or if no credential is set. */
   confirmCredential(title: string): Promise<boolean>;

@@ -20,7 +20,7 @@ export interface InstalledBrowser {
   isDefault: boolean;
 }
 
-export interface BrowserGateway {
+interface BrowserGateway {
   listBrowsers(): Promise<InstalledBrowser[]>;
   /** Sets the URL bars that are read, for the life of the process. With none, no browser is read. */
   setUrlBarLocators(locators: UrlBarLocator[]): Promise<void>;
@@ -32,12 +32,12 @@ export interface BrowserGateway {
   openBlankPage(packageName: string): Promise<void>;
 }
 
-export interface ClipboardReader {
+interface ClipboardReader {
   /** Resolves with an empty string if the clipboard holds no text. */
   readText(): Promise<string>;
 }
 
-export interface ScreenReader {
+interface ScreenReader {
   /** Moves TalkBack's focus to `view`, the instance of a mounted View. */
   focusView(view: object): void;
 }
@@ -55,7 +55,7 @@ export interface UrlDetection extends Classification {
   matchedBy: 'host' | 'reputation';
 }
 
-export type UncheckedReason = 'offline' | 'lookupFailed' | 'privateHost' | 'malformed';
+type UncheckedReason = 'offline' | 'lookupFailed' | 'privateHost' | 'malformed';
 
 export type UrlCheckResult =
   | { status: 'dangerous'; detection: UrlDetection }

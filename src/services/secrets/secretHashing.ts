@@ -6,7 +6,7 @@ const SALT_LENGTH = 16;
 const DERIVED_BIT_COUNT = 256;
 
 /** Both values are base64. */
-export interface HashedSecret {
+interface HashedSecret {
   secretHash: string;
   salt: string;
 }

@@ -12,7 +12,7 @@ const LAUNCHER_TIMEOUT_MS = 1000;
  * - `tabClosed`: the app that opened the link is in front again.
  * - `tabHidden`: the browser is out of view and still holds the page, as after Back with no history.
  */
-export type BackOutcome = 'navigated' | 'unchanged' | 'tabClosed' | 'tabHidden';
+type BackOutcome = 'navigated' | 'unchanged' | 'tabClosed' | 'tabHidden';
 
 /** A browser, and the pages that it must stop showing. */
 export interface NavigationTarget {

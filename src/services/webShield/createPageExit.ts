@@ -12,7 +12,7 @@ export interface DangerousVisit {
   blockedAtUptimeMs: number;
 }
 
-export interface PageExitDependencies extends Pick<
+interface PageExitDependencies extends Pick<
   ServiceContext,
   'browserGateway' | 'clock' | 'diagnostics' | 'overlay'
 > {
