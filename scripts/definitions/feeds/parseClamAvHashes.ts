@@ -1,3 +1,4 @@
+import { applyNamedCategory } from '../../../src/services/threats/applyNamedCategory';
 import type { Classification } from '../../../src/types/threats';
 import {
   MalformedFeedError,
@@ -26,7 +27,7 @@ export function* parseClamAvHashes(file: FeedFile): Generator<FeedEntry> {
       const problem = `expected hash:size:name, got ${quoteValue(line)}`;
       throw new MalformedFeedError(file, lineNumber, problem);
     }
-    const classification = classifySignature(name);
+    const classification = applyNamedCategory(classifySignature(name));
     const entry = parseValue(file, { kind: 'sha256', text, classification, lineNumber });
     const isTrivial = size !== '*' && Number(size) <= MAX_TRIVIAL_SIZE_BYTES;
     yield isTrivial ? { kind: 'skipped', reason: 'trivial file', lineNumber } : entry;

@@ -1,8 +1,9 @@
 import type { CachedVerdict } from '../../db/verdictCache';
 import type { HashReputation } from '../../types/reputation';
-import { SURVEILLANCE_CATEGORIES, type Classification } from '../../types/threats';
+import type { Classification } from '../../types/threats';
 import { isInsideDirectory } from '../../utils/paths';
 import { DAY_MS } from '../../utils/units';
+import { applyNamedCategory } from '../threats/applyNamedCategory';
 import { isExecutablePath, type ScanItem } from './scanItems';
 
 export const MAX_VERDICT_AGE_MS = 30 * DAY_MS;
@@ -49,9 +50,5 @@ export function classifyReputation({ verdict, name, severity }: HashReputation):
           category: 'malware',
         }
       : { detectionName: name ?? 'PUA.Generic', severity: severity ?? 'low', category: 'unwanted' };
-  // The reply has no category, and these need a discreet notification.
-  const namedCategory = SURVEILLANCE_CATEGORIES.find(category =>
-    name?.toLowerCase().includes(category),
-  );
-  return { ...classification, category: namedCategory ?? classification.category };
+  return applyNamedCategory(classification);
 }

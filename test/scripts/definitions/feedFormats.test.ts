@@ -150,6 +150,12 @@ describe('ClamAV hashes', () => {
     ]);
   });
 
+  it('recognizes stalkerware by its name', () => {
+    const collection = collectFeeds({ 'a.hsb': `${HASH}:4096:Andr.Stalkerware.Owl` });
+
+    expect(collection.indicators).toMatchObject([{ category: 'stalkerware' }]);
+  });
+
   it('skips a SHA-1 signature', () => {
     const collection = collectFeeds({ 'a.hsb': `${SIGNER_SHA1}:4096:Owl` });
 
