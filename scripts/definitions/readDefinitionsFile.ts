@@ -1,7 +1,7 @@
 import { copyFileSync, mkdtempSync, rmSync, statSync, symlinkSync } from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import { Database as SqliteFile } from 'node-sqlite3-wasm';
+import { Database as SqliteFile, type Statement } from 'node-sqlite3-wasm';
 import { openDefinitionsReader } from '../../src/services/definitions/openDefinitionsReader';
 import type { Database } from '../../src/types/database';
 
@@ -12,11 +12,23 @@ function openLockedDatabase(filePath: string): Database {
   const file = new SqliteFile(filePath, { readOnly: true });
   // The first read takes the lock and keeps it, so later reads need no directory.
   file.exec('PRAGMA locking_mode = EXCLUSIVE');
+  const statementsBySql = new Map<string, Statement>();
+
+  /** Compiling a lookup costs more than running it. */
+  function getStatement(sql: string): Statement {
+    const statement = statementsBySql.get(sql) ?? file.prepare(sql);
+    statementsBySql.set(sql, statement);
+    return statement;
+  }
+
   return {
     query: async <Row>(sql: string, parameters?: (string | number)[]) =>
-      file.all(sql, parameters) as Row[],
+      getStatement(sql).all(parameters) as Row[],
     execute: () => Promise.reject(new Error('a definitions file is read-only')),
-    close: async () => file.close(),
+    async close() {
+      for (const statement of statementsBySql.values()) statement.finalize();
+      file.close();
+    },
   };
 }
 
