@@ -79,6 +79,13 @@ export const SCENES: Scene[] = [
   },
   { name: 'empty', setUp: preview => openUnlockedVault(preview, 0) },
   { name: 'grid', setUp: preview => openGrid(preview, 11) },
+  {
+    name: 'options',
+    async setUp(preview) {
+      await openGrid(preview);
+      await preview.pressButton('vault.grid.options');
+    },
+  },
   { name: 'selection', setUp: selectPhotos },
   {
     name: 'delete-confirmation',

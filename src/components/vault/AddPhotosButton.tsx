@@ -2,19 +2,20 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useLocale } from '../../hooks/useLocale';
-import { useServices } from '../../hooks/useServices';
 import { useServiceState } from '../../hooks/useServiceState';
+import { useServices } from '../../hooks/useServices';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
+import { ButtonStack } from '../common/ButtonStack';
 import { Sheet } from '../common/Sheet';
 
 const IMPORT_PERMISSIONS = ['storage', 'mediaLocation'] as const;
 
 type ImportPermission = (typeof IMPORT_PERMISSIONS)[number];
 
-/** Floats over the grid. It explains a missing permission first, and works without it. */
-export function AddPhotosButton() {
+/** Explains a missing permission first, and works without it. */
+export function AddPhotosButton({ isFloating }: { isFloating?: boolean }) {
   const { t } = useLocale();
   const { vault, permissions } = useServices();
   const { runAction } = useAction();
@@ -44,7 +45,7 @@ export function AddPhotosButton() {
   }
 
   return (
-    <View style={styles.floating}>
+    <View style={isFloating ? styles.floating : styles.inline}>
       <Button
         label={t('vault.grid.add')}
         icon="add-photo-alternate"
@@ -56,10 +57,10 @@ export function AddPhotosButton() {
           <AppText color="textMuted">
             {t(`vault.permission.${explainedPermission}.message`)}
           </AppText>
-          <View style={styles.choices}>
+          <ButtonStack>
             <Button label={t('common.allow')} onPress={handleAllow} />
             <Button label={t('vault.permission.skip')} variant="text" onPress={startImport} />
-          </View>
+          </ButtonStack>
         </Sheet>
       )}
     </View>
@@ -75,5 +76,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.button,
     boxShadow: '0 4px 12px rgba(15, 23, 42, 0.3)',
   },
-  choices: { gap: SPACING.xs },
+  inline: { marginTop: SPACING.md },
 });

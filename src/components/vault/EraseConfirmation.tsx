@@ -1,8 +1,11 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useLocale } from '../../hooks/useLocale';
+import { SPACING } from '../../theme/metrics';
 import { OwnerVerification } from '../appLock/OwnerVerification';
 import { Button } from '../common/Button';
+import { ButtonStack } from '../common/ButtonStack';
 import { EmptyState } from '../common/EmptyState';
 import { Screen } from '../common/Screen';
 import { TextField } from '../common/TextField';
@@ -45,21 +48,31 @@ export function EraseConfirmation({ textKey, onErase, onClose }: EraseConfirmati
         tone="danger"
         title={t(`${textKey}.heading`)}
         message={t(`${textKey}.message`)}
-      />
-      <TextField
-        label={t('vault.erase.prompt', { word: expectedWord })}
-        value={typedWord}
-        autoCapitalize="characters"
-        onChangeText={setTypedWord}
-      />
-      <Button
-        label={t(`${textKey}.action`)}
-        variant="destructive"
-        isDisabled={typedWord.normalize().trim().toUpperCase() !== expectedWord}
-        isBusy={isPending}
-        onPress={() => setIsVerifyingOwner(true)}
-      />
-      <Button label={t('common.cancel')} variant="text" isDisabled={isPending} onPress={onClose} />
+      >
+        <View style={{ marginTop: SPACING.base }}>
+          <TextField
+            label={t('vault.erase.prompt', { word: expectedWord })}
+            value={typedWord}
+            autoCapitalize="characters"
+            onChangeText={setTypedWord}
+          />
+        </View>
+        <ButtonStack>
+          <Button
+            label={t(`${textKey}.action`)}
+            variant="destructive"
+            isDisabled={typedWord.normalize().trim().toUpperCase() !== expectedWord}
+            isBusy={isPending}
+            onPress={() => setIsVerifyingOwner(true)}
+          />
+          <Button
+            label={t('common.cancel')}
+            variant="text"
+            isDisabled={isPending}
+            onPress={onClose}
+          />
+        </ButtonStack>
+      </EmptyState>
     </Screen>
   );
 }

@@ -1,12 +1,11 @@
-import { StyleSheet, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLocale } from '../../hooks/useLocale';
 import { useServices } from '../../hooks/useServices';
-import { SPACING } from '../../theme/metrics';
 import type { ImportReport } from '../../types/vault';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
+import { ButtonStack } from '../common/ButtonStack';
 import { Notice } from '../common/Notice';
 import { Sheet } from '../common/Sheet';
 
@@ -69,21 +68,17 @@ export function ImportResultSheet({ report, onClose }: { report: ImportReport; o
       )}
       <ImportNotices report={report} />
       {originals.length > 0 ? (
-        <View style={styles.choices}>
+        <ButtonStack>
           <Button
             label={t('vault.import.deleteOriginals', { count: originals.length })}
             icon="hide-image"
             onPress={() => runAction(() => vault.deleteOriginals(originals))}
           />
           <Button label={t('vault.import.keepOriginals')} variant="text" onPress={onClose} />
-        </View>
+        </ButtonStack>
       ) : (
         <Button label={t('common.done')} onPress={onClose} />
       )}
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  choices: { gap: SPACING.xs },
-});

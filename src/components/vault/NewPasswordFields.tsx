@@ -1,5 +1,6 @@
-import { useRef, useState } from 'react';
+import { useRef, useState, type Ref } from 'react';
 import type { TextInput } from 'react-native';
+import { useAppExit } from '../../hooks/useAppExit';
 import { useLocale } from '../../hooks/useLocale';
 import { findPasswordError, MIN_PASSWORD_LENGTH } from '../../services/vault/passwordRules';
 import { PasswordField } from '../common/PasswordField';
@@ -10,6 +11,12 @@ export function useNewPassword() {
   const [confirmation, setConfirmation] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
   const error = findPasswordError(password, confirmation);
+
+  useAppExit(() => {
+    setPassword('');
+    setConfirmation('');
+    setIsSubmitted(false);
+  });
 
   return {
     password,
@@ -27,16 +34,19 @@ export function useNewPassword() {
 interface NewPasswordFieldsProps {
   label: string;
   form: ReturnType<typeof useNewPassword>;
+  /** Of the first field. */
+  ref?: Ref<TextInput>;
   onSubmit(): void;
 }
 
-export function NewPasswordFields({ label, form, onSubmit }: NewPasswordFieldsProps) {
+export function NewPasswordFields({ label, form, ref, onSubmit }: NewPasswordFieldsProps) {
   const { t } = useLocale();
   const confirmationRef = useRef<TextInput>(null);
   const limits = { minLength: MIN_PASSWORD_LENGTH };
   return (
     <>
       <PasswordField
+        ref={ref}
         label={label}
         hint={t('vault.password.hint', limits)}
         error={form.error === 'tooShort' ? t('vault.password.tooShort', limits) : null}

@@ -1,6 +1,7 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAppExit } from '../../hooks/useAppExit';
 import { useAttemptStatus } from '../../hooks/useAttemptStatus';
 import { useLocale } from '../../hooks/useLocale';
 import { useServices } from '../../hooks/useServices';
@@ -11,7 +12,7 @@ import type { TextFieldProps } from '../common/TextField';
 
 /** The state of a field for the existing password, under the lockout rule. */
 export function usePasswordAttempt() {
-  const { vault, mainActivity } = useServices();
+  const { vault } = useServices();
   const { runAction, isPending } = useAction();
   const status = useAttemptStatus(vault.attempts);
   const [password, setPassword] = useState('');
@@ -19,7 +20,7 @@ export function usePasswordAttempt() {
   const canSubmit = password !== '' && status.state === 'open' && !isPending;
 
   // The next person to open Quillon must not find a typed password.
-  useEffect(() => mainActivity.subscribeToExit(() => setPassword('')), [mainActivity]);
+  useAppExit(() => setPassword(''));
 
   return {
     status,

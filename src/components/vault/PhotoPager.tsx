@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
@@ -19,6 +19,7 @@ interface PhotoPageProps {
   pageWidth: number;
   fractionalIndex: SharedValue<number>;
   zoom: SharedValue<Zoom>;
+  onLoad(imageSize: Size | undefined): void;
 }
 
 function PhotoPage({
@@ -28,6 +29,7 @@ function PhotoPage({
   pageWidth,
   fractionalIndex,
   zoom,
+  onLoad,
 }: PhotoPageProps) {
   const { t } = useLocale();
   const { vault } = useServices();
@@ -51,6 +53,7 @@ function PhotoPage({
               resizeMode="contain"
               resizeMethod="none"
               fadeDuration={0}
+              onLoad={({ nativeEvent }) => onLoad(nativeEvent.source)}
               style={StyleSheet.absoluteFill}
             />
           ),
@@ -64,20 +67,6 @@ function PhotoPage({
   );
 }
 
-function useAspectRatio(item: VaultItem): number {
-  const uri = useDecryptedValue(useServices().vault.loadThumbnail, item).value;
-  const [aspectRatio, setAspectRatio] = useState(1);
-  useEffect(() => {
-    if (uri === undefined) return;
-    Image.getSize(
-      uri,
-      (width, height) => setAspectRatio(width / height),
-      () => setAspectRatio(1),
-    );
-  }, [uri]);
-  return aspectRatio;
-}
-
 interface PhotoPagerProps extends PagerState {
   items: VaultItem[];
   currentItem: VaultItem;
@@ -87,14 +76,20 @@ interface PhotoPagerProps extends PagerState {
 export function PhotoPager({ items, currentItem, ...pagerState }: PhotoPagerProps) {
   const { width, height } = useLayout();
   const [viewport, setViewport] = useState<Size>({ width, height });
-  const aspectRatio = useAspectRatio(currentItem);
+  // Filled from onLoad, because Image.getSize rejects a data URI on Android.
+  const [aspectRatios, setAspectRatios] = useState<Record<string, number>>({});
   const { gesture, fractionalIndex, zoom } = usePagerGestures({
     ...pagerState,
     pageCount: items.length,
     viewport,
-    aspectRatio,
+    aspectRatio: aspectRatios[currentItem.id] ?? viewport.width / viewport.height,
   });
   const firstIndex = Math.max(0, pagerState.index - 1);
+
+  function recordAspectRatio(id: string, imageSize: Size | undefined) {
+    if (imageSize)
+      setAspectRatios(ratios => ({ ...ratios, [id]: imageSize.width / imageSize.height }));
+  }
 
   return (
     <GestureDetector gesture={gesture}>
@@ -114,6 +109,7 @@ export function PhotoPager({ items, currentItem, ...pagerState }: PhotoPagerProp
             pageWidth={viewport.width + SPACING.base}
             fractionalIndex={fractionalIndex}
             zoom={zoom}
+            onLoad={imageSize => recordAspectRatio(item.id, imageSize)}
           />
         ))}
       </View>

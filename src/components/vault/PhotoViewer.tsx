@@ -1,11 +1,12 @@
-import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
+import { NavigationRouteContext } from '@react-navigation/native';
 import { use, useEffect, useState, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { useLocale } from '../../hooks/useLocale';
 import { useServices } from '../../hooks/useServices';
-import { SPACING } from '../../theme/metrics';
+import { useHiddenTabBar } from '../../navigation/useHiddenTabBar';
 import { ThemeProvider } from '../../theme/ThemeProvider';
+import { SPACING } from '../../theme/metrics';
 import type { VaultItem } from '../../types/vault';
 import { AppText } from '../common/AppText';
 import { Header } from '../common/Header';
@@ -25,11 +26,8 @@ interface PhotoViewerProps {
 /** A dark screen over the grid. It hides the tab bar, and so takes over its bottom inset. */
 function ViewerFrame({ children }: PropsWithChildren) {
   const { t } = useLocale();
-  const navigation = use(NavigationContext);
-  useEffect(() => {
-    navigation?.setOptions({ tabBarStyle: { display: 'none' } });
-    return () => navigation?.setOptions({ tabBarStyle: undefined });
-  }, [navigation]);
+
+  useHiddenTabBar();
 
   return (
     <ThemeProvider preference="dark">

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { Notice } from '../../components/common/Notice';
@@ -19,6 +20,7 @@ export function ChangePasswordScreen({ onClose }: { onClose(): void }) {
   const backAction = useBackAction(onClose);
   const attempt = usePasswordAttempt();
   const newPassword = useNewPassword();
+  const newPasswordRef = useRef<TextInput>(null);
   const [hasFailed, setHasFailed] = useState(false);
 
   async function changePassword(currentPassword: string) {
@@ -53,10 +55,18 @@ export function ChangePasswordScreen({ onClose }: { onClose(): void }) {
       }
     >
       <Card isPadded>
-        <PasswordAttemptField label={t('vault.password.current')} attempt={attempt} autoFocus />
+        <PasswordAttemptField
+          label={t('vault.password.current')}
+          attempt={attempt}
+          autoFocus
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => newPasswordRef.current?.focus()}
+        />
       </Card>
       <Card isPadded>
         <NewPasswordFields
+          ref={newPasswordRef}
           label={t('vault.password.new')}
           form={newPassword}
           onSubmit={handleSubmit}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Header } from '../../components/common/Header';
 import type { IconAction } from '../../components/common/IconButton';
@@ -12,11 +12,11 @@ import { PhotoActions } from '../../components/vault/PhotoActions';
 import { PhotoGrid, PhotoGridSkeleton } from '../../components/vault/PhotoGrid';
 import { PhotoViewer } from '../../components/vault/PhotoViewer';
 import { SelectionHeader } from '../../components/vault/SelectionHeader';
-import { useVaultItems } from '../../components/vault/useVaultItems';
 import { VaultOptionsSheet } from '../../components/vault/VaultOptionsSheet';
+import { useVaultItems } from '../../components/vault/useVaultItems';
 import { useLocale } from '../../hooks/useLocale';
-import { useServices } from '../../hooks/useServices';
 import { useServiceState } from '../../hooks/useServiceState';
+import { useServices } from '../../hooks/useServices';
 import { ChangePasswordScreen } from './ChangePasswordScreen';
 
 type Mode =
@@ -34,6 +34,7 @@ export function VaultPhotosScreen({ backAction }: { backAction: IconAction }) {
   const [mode, setMode] = useState<Mode>({ name: 'browsing' });
   const items = itemsState.data ?? [];
   const selectedIds = mode.name === 'selecting' ? mode.ids : null;
+  const canAddPhotos = !selectedIds && activity.state !== 'running';
   const resetMode = () => setMode({ name: 'browsing' });
   const selectIds = (ids: Iterable<string>) => setMode({ name: 'selecting', ids: new Set(ids) });
 
@@ -83,16 +84,20 @@ export function VaultPhotosScreen({ backAction }: { backAction: IconAction }) {
                     onToggle={toggleSelection}
                   />
                 ) : (
-                  <EmptyState
-                    icon="photo-library"
-                    tone="privacy"
-                    title={t('vault.grid.emptyTitle')}
-                    message={t('vault.grid.emptyMessage')}
-                  />
+                  <ScrollView contentContainerStyle={styles.emptyContent}>
+                    <EmptyState
+                      icon="photo-library"
+                      tone="privacy"
+                      title={t('vault.grid.emptyTitle')}
+                      message={t('vault.grid.emptyMessage')}
+                    >
+                      {canAddPhotos && <AddPhotosButton />}
+                    </EmptyState>
+                  </ScrollView>
                 )
               }
             </StoreContent>
-            {!selectedIds && activity.state !== 'running' && <AddPhotosButton />}
+            {canAddPhotos && items.length > 0 && <AddPhotosButton isFloating />}
           </View>
           <ScreenFooter>
             {activity.state === 'running' ? (
@@ -121,4 +126,5 @@ export function VaultPhotosScreen({ backAction }: { backAction: IconAction }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  emptyContent: { flexGrow: 1 },
 });

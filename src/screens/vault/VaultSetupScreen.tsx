@@ -1,15 +1,15 @@
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { ConfirmSheet } from '../../components/common/ConfirmSheet';
+import { HeroIntro } from '../../components/common/HeroIntro';
 import { HeroScreen } from '../../components/common/HeroScreen';
 import type { IconAction } from '../../components/common/IconButton';
 import { Notice } from '../../components/common/Notice';
 import { Row } from '../../components/common/Row';
 import { SheetRows } from '../../components/common/Sheet';
 import { NewPasswordFields, useNewPassword } from '../../components/vault/NewPasswordFields';
-import { VaultHero } from '../../components/vault/VaultHero';
 import { useAction } from '../../hooks/useAction';
+import { useAppExit } from '../../hooks/useAppExit';
 import { useLocale } from '../../hooks/useLocale';
 import { useServices } from '../../hooks/useServices';
 
@@ -26,10 +26,11 @@ export function VaultSetupScreen({ backAction }: { backAction: IconAction }) {
   const newPassword = useNewPassword();
   const [isConfirming, setIsConfirming] = useState(false);
 
+  // An exit clears the password that the sheet would confirm.
+  useAppExit(() => setIsConfirming(false));
+
   function handleSubmit() {
-    if (isPending || !newPassword.validateFields()) return;
-    Keyboard.dismiss();
-    setIsConfirming(true);
+    if (!isPending && newPassword.validateFields()) setIsConfirming(true);
   }
 
   return (
@@ -37,7 +38,7 @@ export function VaultSetupScreen({ backAction }: { backAction: IconAction }) {
       title={t('vault.title')}
       leadingAction={backAction}
       hero={
-        <VaultHero
+        <HeroIntro
           icon="photo-library"
           title={t('vault.setup.title')}
           subtitle={t('vault.setup.subtitle')}

@@ -1,11 +1,11 @@
 import { Button } from '../../components/common/Button';
+import { HeroIntro } from '../../components/common/HeroIntro';
 import { HeroScreen } from '../../components/common/HeroScreen';
 import type { IconAction } from '../../components/common/IconButton';
 import {
   PasswordAttemptField,
   usePasswordAttempt,
 } from '../../components/vault/PasswordAttemptField';
-import { VaultHero } from '../../components/vault/VaultHero';
 import { useLocale } from '../../hooks/useLocale';
 import { useServices } from '../../hooks/useServices';
 
@@ -25,7 +25,7 @@ export function VaultUnlockScreen({ backAction, onForgotPassword }: VaultUnlockS
       title={t('vault.title')}
       leadingAction={backAction}
       hero={
-        <VaultHero
+        <HeroIntro
           icon="lock"
           title={t('vault.unlock.title')}
           subtitle={t('vault.unlock.subtitle')}

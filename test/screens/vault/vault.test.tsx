@@ -47,6 +47,15 @@ describe('set-up', () => {
     expect(screen.getByText(expectedError)).toBeOnTheScreen();
   });
 
+  it('discards an unconfirmed password when the user leaves the app', async () => {
+    const { phone } = await submitSetupForm(PASSWORD, PASSWORD);
+
+    await leaveAndReturn(phone);
+
+    expect(screen.queryByText('There is no recovery')).toBeNull();
+    expect(screen.getByLabelText('Vault password')).toHaveDisplayValue('');
+  });
+
   it('creates the vault only after the second warning', async () => {
     const { services } = await submitSetupForm(PASSWORD, PASSWORD);
     expect(screen.getByText('There is no recovery')).toBeOnTheScreen();

@@ -2,17 +2,17 @@ import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
-import { HeroStatus } from '../common/HeroStatus';
-import { Icon, type IconName } from '../common/Icon';
+import { HeroStatus } from './HeroStatus';
+import { Icon, type IconName } from './Icon';
 
-interface VaultHeroProps {
+interface HeroIntroProps {
   icon: IconName;
   title: string;
   subtitle: string;
 }
 
-/** A short screen has no icon, so that the password field stays above the keyboard. */
-export function VaultHero({ icon, title, subtitle }: VaultHeroProps) {
+/** The hero over a form. A short screen has no icon, so that a field stays above the keyboard. */
+export function HeroIntro({ icon, title, subtitle }: HeroIntroProps) {
   const { colors } = useTheme();
   const { isShort } = useLayout();
   return (
