@@ -50,7 +50,7 @@ export const SCENES: Scene[] = [
     async setUp(preview) {
       await openList(preview);
       await preview.app.getByRole('textbox').fill('zebra');
-      await preview.waitForText('appLock.list.noMatch');
+      await preview.waitForText('common.noMatchingApps.title');
     },
   },
   {

@@ -1,25 +1,25 @@
 import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
-import { useLayout } from '../../hooks/useLayout';
+import { useAppStore } from '../../hooks/useAppStore';
 import { useLocale } from '../../hooks/useLocale';
 import { useServices } from '../../hooks/useServices';
+import { fingerprintEnrolmentStore } from '../../stores/appLockStores';
 import { SECRET_TYPES, type Secret, type SecretType } from '../../types/appLock';
 import { Button } from '../common/Button';
 import { ChoiceRow } from '../common/ChoiceRow';
+import { HeroIntro } from '../common/HeroIntro';
 import { HeroScreen } from '../common/HeroScreen';
-import { HeroStatus } from '../common/HeroStatus';
-import { IconTile } from '../common/IconTile';
 import { Notice } from '../common/Notice';
 import { RowGroup } from '../common/RowGroup';
 import { SwitchRow } from '../common/SwitchRow';
-import { FingerprintCard } from './FingerprintCard';
+import { FingerprintRow } from './FingerprintRow';
 import { NewSecretForm, SECRET_ICONS } from './NewSecretForm';
 
 export function AppLockSetup() {
   const { t } = useLocale();
-  const { isShort } = useLayout();
   const { lockedApps, lockSecret } = useServices();
   const { runAction } = useAction();
+  const hasFingerprint = useAppStore(fingerprintEnrolmentStore).data;
   const [secretType, setSecretType] = useState<SecretType>('pin');
   const [biometricEnabled, setBiometricEnabled] = useState(false);
   const [locksSystemApps, setLocksSystemApps] = useState(true);
@@ -43,10 +43,11 @@ export function AppLockSetup() {
     <HeroScreen
       title={t('appLock.title')}
       hero={
-        <>
-          {!isShort && <IconTile icon="lock" tone="privacy" size={64} isRound />}
-          <HeroStatus title={t('appLock.setup.title')} subtitle={t('appLock.setup.message')} />
-        </>
+        <HeroIntro
+          icon="lock"
+          title={t('appLock.setup.title')}
+          subtitle={t('appLock.setup.message')}
+        />
       }
       footer={
         <Button
@@ -55,7 +56,6 @@ export function AppLockSetup() {
         />
       }
     >
-      <Notice tone="warning" icon="warning-amber" message={t('appLock.setup.warning')} />
       <RowGroup>
         {SECRET_TYPES.map(type => (
           <ChoiceRow
@@ -70,6 +70,7 @@ export function AppLockSetup() {
           />
         ))}
       </RowGroup>
+      <Notice tone="warning" icon="warning-amber" message={t('appLock.setup.warning')} />
       <RowGroup>
         <SwitchRow
           icon="admin-panel-settings"
@@ -79,8 +80,10 @@ export function AppLockSetup() {
           isOn={locksSystemApps}
           onChange={setLocksSystemApps}
         />
+        {hasFingerprint && (
+          <FingerprintRow isOn={biometricEnabled} onChange={setBiometricEnabled} />
+        )}
       </RowGroup>
-      <FingerprintCard isOn={biometricEnabled} onChange={setBiometricEnabled} />
     </HeroScreen>
   );
 }

@@ -1,5 +1,4 @@
-import { NavigationRouteContext } from '@react-navigation/native';
-import { use, type PropsWithChildren, type ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -7,8 +6,9 @@ import { useBackHandler } from '../../hooks/useBackHandler';
 import { useLayout } from '../../hooks/useLayout';
 import { useLocale } from '../../hooks/useLocale';
 import { useSecureWindow } from '../../hooks/useSecureWindow';
-import { RADIUS, SIZE, SPACING } from '../../theme/metrics';
+import { useHiddenTabBar } from '../../navigation/useHiddenTabBar';
 import { useTheme } from '../../theme/ThemeProvider';
+import { RADIUS, SIZE, SPACING } from '../../theme/metrics';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { GradientBackground } from '../common/GradientBackground';
@@ -49,17 +49,16 @@ export function LockLayout({
   const { isLandscape, isShort, width } = useLayout();
   const { gap, iconSize } = useKeypadMetrics();
   const insets = useSafeAreaInsets();
-  // Inside the navigator, the tab bar covers the bottom inset.
-  const marginBottom = use(NavigationRouteContext) ? 0 : insets.bottom;
   const margins = {
     marginTop: insets.top,
     marginLeft: insets.left,
     marginRight: insets.right,
-    marginBottom,
+    marginBottom: insets.bottom,
   };
   const isSideBySide = isLandscape && width >= MIN_SIDE_BY_SIDE_WIDTH;
   const actionRow = <View style={styles.actions}>{actions}</View>;
   useAnnouncement(title);
+  useHiddenTabBar();
   useSecureWindow();
   useBackHandler(onBack);
 

@@ -2,7 +2,20 @@ import { useLocale } from '../../hooks/useLocale';
 import { usePermission } from '../../hooks/usePermission';
 import { Notice } from '../common/Notice';
 import { RowGroup } from '../common/RowGroup';
+import { PERMISSION_ICONS } from '../permissions/permissionPresentation';
 import { PermissionRow } from '../permissions/PermissionRow';
+
+function LockPermissionRow({ kind }: { kind: 'accessibility' | 'usageAccess' | 'overlay' }) {
+  const { t } = useLocale();
+  return (
+    <PermissionRow
+      kind={kind}
+      icon={PERMISSION_ICONS[kind]}
+      title={t(`permissions.kinds.${kind}.name`)}
+      subtitle={t(`appLock.permission.${kind}Hint`)}
+    />
+  );
+}
 
 /** Offers both ways for Quillon to see which app is open. */
 export function LockPermissionCard() {
@@ -13,30 +26,11 @@ export function LockPermissionCard() {
     <>
       <Notice tone="warning" icon="lock-open" message={t('appLock.permission.notice')} />
       <RowGroup>
-        <PermissionRow
-          kind="accessibility"
-          icon="accessibility-new"
-          title={t('appLock.permission.accessibility')}
-          subtitle={t('appLock.permission.accessibilityHint')}
-        />
+        <LockPermissionRow kind="accessibility" />
       </RowGroup>
       <RowGroup label={t('appLock.permission.alternative')}>
-        {!usageAccess.isGranted && (
-          <PermissionRow
-            kind="usageAccess"
-            icon="query-stats"
-            title={t('appLock.permission.usageAccess')}
-            subtitle={t('appLock.permission.usageAccessHint')}
-          />
-        )}
-        {!overlay.isGranted && (
-          <PermissionRow
-            kind="overlay"
-            icon="layers"
-            title={t('appLock.permission.overlay')}
-            subtitle={t('appLock.permission.overlayHint')}
-          />
-        )}
+        {!usageAccess.isGranted && <LockPermissionRow kind="usageAccess" />}
+        {!overlay.isGranted && <LockPermissionRow kind="overlay" />}
       </RowGroup>
     </>
   );

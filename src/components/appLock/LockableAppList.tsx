@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useLocale } from '../../hooks/useLocale';
-import { useServices } from '../../hooks/useServices';
 import { useServiceState } from '../../hooks/useServiceState';
+import { useServices } from '../../hooks/useServices';
 import { lockableAppsStore } from '../../stores/appLockStores';
 import type { SecretType } from '../../types/appLock';
 import { matchesSearch } from '../../utils/text';
@@ -13,6 +13,7 @@ import { AppIcon } from '../common/AppIcon';
 import { ChipGroup } from '../common/ChipGroup';
 import { EmptyState } from '../common/EmptyState';
 import { ListScreen } from '../common/ListScreen';
+import { NoMatchingApps } from '../common/NoMatchingApps';
 import { Row } from '../common/Row';
 import { RowGroup } from '../common/RowGroup';
 import { SearchField } from '../common/SearchField';
@@ -21,20 +22,41 @@ import { LockPermissionCard } from './LockPermissionCard';
 import { SECRET_ICONS } from './NewSecretForm';
 import { useCanEnforceLocks } from './useCanEnforceLocks';
 
-function LockSettingsCard({ secretType }: { secretType: SecretType }) {
+interface LockStatusCardsProps {
+  secretType: SecretType;
+  hasUnlockedSystemApp: boolean;
+}
+
+function LockStatusCards({ secretType, hasUnlockedSystemApp }: LockStatusCardsProps) {
   const { t } = useLocale();
   const navigation = useNavigation();
-  const { relockSeconds } = useServiceState(useServices().lockSecret.getOptions);
+  const { lockedApps, lockSecret } = useServices();
+  const { runAction } = useAction();
+  const canEnforceLocks = useCanEnforceLocks();
+  const { relockSeconds } = useServiceState(lockSecret.getOptions);
   return (
-    <RowGroup>
-      <Row
-        icon={SECRET_ICONS[secretType]}
-        tone="privacy"
-        title={t('appLock.settings.title')}
-        subtitle={`${t(`appLock.${secretType}.name`)} · ${t(`appLock.relock.summary${relockSeconds}`)}`}
-        onPress={() => navigation.navigate('AppLockSettings')}
-      />
-    </RowGroup>
+    <>
+      {!canEnforceLocks && <LockPermissionCard />}
+      {canEnforceLocks && hasUnlockedSystemApp && (
+        <AlertCard
+          tone="warning"
+          icon="admin-panel-settings"
+          title={t('appLock.systemApps.title')}
+          subtitle={t('appLock.systemApps.hint')}
+          actionLabel={t('appLock.systemApps.action')}
+          onAction={() => runAction(lockedApps.lockSystemApps)}
+        />
+      )}
+      <RowGroup>
+        <Row
+          icon={SECRET_ICONS[secretType]}
+          tone="privacy"
+          title={t('appLock.settings.title')}
+          subtitle={`${t(`appLock.${secretType}.name`)} · ${t(`appLock.relock.summary${relockSeconds}`)}`}
+          onPress={() => navigation.navigate('AppLockSettings')}
+        />
+      </RowGroup>
+    </>
   );
 }
 
@@ -42,7 +64,6 @@ export function LockableAppList({ secretType }: { secretType: SecretType }) {
   const { t } = useLocale();
   const { lockedApps } = useServices();
   const { runAction } = useAction();
-  const canEnforceLocks = useCanEnforceLocks();
   const state = useAppStore(lockableAppsStore);
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<'all' | 'locked'>('all');
@@ -74,27 +95,14 @@ export function LockableAppList({ secretType }: { secretType: SecretType }) {
             message={t('appLock.list.noLockedAppsHint')}
           />
         ) : (
-          <EmptyState
-            icon="search-off"
-            tone="neutral"
-            title={t('appLock.list.noMatch')}
-            message={t('appLock.list.noMatchHint')}
-          />
+          <NoMatchingApps />
         )
       }
     >
-      {!canEnforceLocks && <LockPermissionCard />}
-      {canEnforceLocks && hasUnlockedSystemApp && (
-        <AlertCard
-          tone="warning"
-          icon="admin-panel-settings"
-          title={t('appLock.systemApps.title')}
-          subtitle={t('appLock.systemApps.hint')}
-          actionLabel={t('appLock.systemApps.action')}
-          onAction={() => runAction(lockedApps.lockSystemApps)}
-        />
+      {/* During a search the cards would push the results under the keyboard. */}
+      {query === '' && (
+        <LockStatusCards secretType={secretType} hasUnlockedSystemApp={hasUnlockedSystemApp} />
       )}
-      <LockSettingsCard secretType={secretType} />
       <SearchField label={t('common.searchApps')} query={query} onChangeQuery={setQuery} />
       <ChipGroup<typeof filter>
         label={t('appLock.list.filter')}

@@ -1,10 +1,11 @@
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useAction } from '../../hooks/useAction';
+import { useAppExit } from '../../hooks/useAppExit';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useLocale } from '../../hooks/useLocale';
-import { useServices } from '../../hooks/useServices';
 import { useServiceState } from '../../hooks/useServiceState';
+import { useServices } from '../../hooks/useServices';
 import { vaultStatusStore } from '../../stores/vaultStores';
 import { Button } from '../common/Button';
 import { ToastHost } from '../common/Toast';
@@ -24,7 +25,7 @@ export function QuillonLockScreen() {
   const title = t('appLock.quillonLocked');
 
   useEffect(() => Keyboard.dismiss(), []);
-  useEffect(() => mainActivity.subscribeToExit(() => setIsVaultOpen(false)), [mainActivity]);
+  useAppExit(() => setIsVaultOpen(false));
 
   if (isVaultOpen) {
     return (

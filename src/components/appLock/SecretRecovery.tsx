@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
+import { useAppExit } from '../../hooks/useAppExit';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useLocale } from '../../hooks/useLocale';
 import { useServices } from '../../hooks/useServices';
@@ -12,12 +13,12 @@ import { useLockAction } from './useLockAction';
 /** Shown while the keychain is unreadable. The device credential permits a new secret. */
 export function SecretRecovery(frameProps: LockFrameProps) {
   const { t } = useLocale();
-  const { lockSecret, mainActivity, systemSettings } = useServices();
+  const { lockSecret, systemSettings } = useServices();
   const { runAction, isPending, errorMessage } = useLockAction();
   const lacksCredential = useAppStore(deviceCredentialStore).data === false;
   const [isAuthorized, setIsAuthorized] = useState(false);
 
-  useEffect(() => mainActivity.subscribeToExit(() => setIsAuthorized(false)), [mainActivity]);
+  useAppExit(() => setIsAuthorized(false));
 
   async function reloadSecret() {
     await lockSecret.loadState();

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { FingerprintCard } from '../../components/appLock/FingerprintCard';
+import { FingerprintRow } from '../../components/appLock/FingerprintRow';
 import { ResetSecretRow } from '../../components/appLock/ResetSecretRow';
 import { SecretPrompt } from '../../components/appLock/SecretPrompt';
 import { ChoiceRow } from '../../components/common/ChoiceRow';
@@ -11,9 +11,11 @@ import { RowGroup } from '../../components/common/RowGroup';
 import { Screen } from '../../components/common/Screen';
 import { showToast } from '../../components/common/Toast';
 import { useAction } from '../../hooks/useAction';
+import { useAppStore } from '../../hooks/useAppStore';
 import { useLocale } from '../../hooks/useLocale';
-import { useServices } from '../../hooks/useServices';
 import { useServiceState } from '../../hooks/useServiceState';
+import { useServices } from '../../hooks/useServices';
+import { fingerprintEnrolmentStore } from '../../stores/appLockStores';
 import { RELOCK_SECONDS } from '../../types/appLock';
 
 export function AppLockSettingsScreen() {
@@ -22,6 +24,7 @@ export function AppLockSettingsScreen() {
   const { lockSecret } = useServices();
   const { runAction } = useAction();
   const options = useServiceState(lockSecret.getOptions);
+  const hasFingerprint = useAppStore(fingerprintEnrolmentStore).data;
   const [turnOffStep, setTurnOffStep] = useState<'confirm' | 'verify' | null>(null);
 
   function handleTurnedOff() {
@@ -44,11 +47,13 @@ export function AppLockSettingsScreen() {
     <Screen title={t('appLock.settings.title')}>
       <RowGroup label={t('appLock.settings.unlock')}>
         <ResetSecretRow />
+        {hasFingerprint && (
+          <FingerprintRow
+            isOn={options.biometricEnabled}
+            onChange={isOn => runAction(() => lockSecret.setBiometricEnabled(isOn))}
+          />
+        )}
       </RowGroup>
-      <FingerprintCard
-        isOn={options.biometricEnabled}
-        onChange={isOn => runAction(() => lockSecret.setBiometricEnabled(isOn))}
-      />
       <RowGroup label={t('appLock.relock.title')}>
         {RELOCK_SECONDS.map(relockSeconds => (
           <ChoiceRow

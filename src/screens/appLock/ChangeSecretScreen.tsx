@@ -1,21 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { NewSecretForm } from '../../components/appLock/NewSecretForm';
 import { SecretPrompt } from '../../components/appLock/SecretPrompt';
 import { showToast } from '../../components/common/Toast';
+import { useAppExit } from '../../hooks/useAppExit';
 import { useLocale } from '../../hooks/useLocale';
-import { useServices } from '../../hooks/useServices';
 import { useServiceState } from '../../hooks/useServiceState';
+import { useServices } from '../../hooks/useServices';
 import type { Secret } from '../../types/appLock';
 
 export function ChangeSecretScreen() {
   const { t } = useLocale();
   const navigation = useNavigation();
-  const { lockSecret, mainActivity } = useServices();
+  const { lockSecret } = useServices();
   const lockState = useServiceState(lockSecret.getState);
   const [verifiedValue, setVerifiedValue] = useState<string | null>(null);
 
-  useEffect(() => mainActivity.subscribeToExit(() => setVerifiedValue(null)), [mainActivity]);
+  useAppExit(() => setVerifiedValue(null));
 
   async function changeSecret(currentValue: string, secret: Secret) {
     await lockSecret.changeSecret(currentValue, secret);

@@ -54,7 +54,7 @@ describe('set-up', () => {
   it('leaves Settings open when the user declines that offer', async () => {
     await openSetup();
 
-    await pressControl('switch', /Lock Settings/);
+    await pressControl('switch', /Protect Quillon/);
     await pressButton('Choose a PIN');
     await enterPin(PIN);
     await enterPin(PIN);
@@ -113,7 +113,7 @@ describe('lock settings', () => {
   it('turn app lock off after the PIN', async () => {
     const { services } = await openRoute(await createLockedPhone(), 'AppLockSettings');
 
-    await pressButton(/Turn off app lock/);
+    await pressButton(/Turn off App lock/);
     await pressButton('Turn off');
     await enterPin(PIN);
 
@@ -195,10 +195,10 @@ describe('Quillon’s own lock screen', () => {
   });
 
   it('hides an open sheet', async () => {
-    await returnToLockedQuillon(() => pressButton(/Turn off app lock/));
+    await returnToLockedQuillon(() => pressButton(/Turn off App lock/));
 
     expect(
-      screen.getByText('Turn off app lock?', { includeHiddenElements: true }),
+      screen.getByText('Turn off App lock?', { includeHiddenElements: true }),
     ).not.toBeVisible();
   });
 
