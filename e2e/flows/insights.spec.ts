@@ -7,7 +7,7 @@ test.beforeEach(async ({ preview }) => {
 
 test('sets a goal and exceeds it', async ({ preview: { app, panel } }) => {
   await app.getByRole('button', { name: 'Add a goal' }).click();
-  await app.getByRole('button', { name: /Clips.*in the last 7 days/ }).click();
+  await app.getByRole('button', { name: 'Clips' }).click();
   await app.getByRole('radio', { name: '5 min', exact: true }).click();
   await app.getByRole('button', { name: 'Save' }).click();
   await expect(app.getByText('5 min a day')).toBeVisible();

@@ -1,10 +1,15 @@
-import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import type { PropsWithChildren, ReactElement } from 'react';
 import type { StoreState } from '../../hooks/useAppStore';
 import { useLocale } from '../../hooks/useLocale';
+import type { RouteParams } from '../../navigation/routes';
+import { useRouteParams } from '../../navigation/useRouteParams';
 import { matchesSearch } from '../../utils/text';
-import { EmptyState } from '../common/EmptyState';
 import { ListScreen } from '../common/ListScreen';
+import { NoMatchingApps } from '../common/NoMatchingApps';
 import { SearchField } from '../common/SearchField';
+
+type AppSearchRouteName = 'AddUsageGoal' | 'DataUsage' | 'ScreenTime';
 
 interface AppSearchScreenProps<Item> extends PropsWithChildren {
   title: string;
@@ -15,7 +20,7 @@ interface AppSearchScreenProps<Item> extends PropsWithChildren {
   renderItem(item: Item): ReactElement;
 }
 
-/** A list of apps under a search field. `children` stand between the two. */
+/** A list of apps under a search field. `children` stand between the two until a search starts. */
 export function AppSearchScreen<Item>({
   items,
   getLabel,
@@ -23,21 +28,21 @@ export function AppSearchScreen<Item>({
   ...listProps
 }: AppSearchScreenProps<Item>) {
   const { t } = useLocale();
-  const [query, setQuery] = useState('');
+  // A route parameter outlives the screen, which is unmounted while an app's page is open.
+  const query = useRouteParams<AppSearchRouteName>()?.query ?? '';
+  const navigation = useNavigation<NavigationProp<RouteParams, AppSearchRouteName>>();
   return (
     <ListScreen
       {...listProps}
       items={items?.filter(item => matchesSearch(getLabel(item), query))}
-      emptyState={
-        <EmptyState
-          icon="search-off"
-          title={t('insights.noMatch.title')}
-          message={t('insights.noMatch.message')}
-        />
-      }
+      emptyState={<NoMatchingApps />}
     >
-      <SearchField label={t('common.searchApps')} query={query} onChangeQuery={setQuery} />
-      {children}
+      <SearchField
+        label={t('common.searchApps')}
+        query={query}
+        onChangeQuery={text => navigation.setParams({ query: text })}
+      />
+      {query === '' && children}
     </ListScreen>
   );
 }

@@ -3,12 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useLocale } from '../../hooks/useLocale';
 import { useServices } from '../../hooks/useServices';
-import { RADIUS, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
+import { RADIUS, SPACING } from '../../theme/metrics';
 import type { AppLabel, UsageGoal } from '../../types/insights';
 import { MINUTE_MS } from '../../utils/units';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
+import { ButtonStack } from '../common/ButtonStack';
 import { ChipGroup } from '../common/ChipGroup';
 import { IconButton } from '../common/IconButton';
 import { Sheet } from '../common/Sheet';
@@ -82,7 +83,7 @@ export function GoalSheet({ app, goal, onClose, onSaved }: GoalSheetProps) {
         selectedValue={limitMin}
         onSelect={setLimitMin}
       />
-      <View style={styles.buttons}>
+      <ButtonStack>
         <Button label={t('common.save')} isBusy={isPending} onPress={() => runAction(saveGoal)} />
         {goal && (
           <Button
@@ -92,7 +93,7 @@ export function GoalSheet({ app, goal, onClose, onSaved }: GoalSheetProps) {
             onPress={() => runAction(() => removeGoal(goal))}
           />
         )}
-      </View>
+      </ButtonStack>
     </Sheet>
   );
 }
@@ -105,5 +106,4 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
   },
   limit: { flex: 1 },
-  buttons: { gap: SPACING.xs },
 });

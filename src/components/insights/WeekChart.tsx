@@ -1,17 +1,18 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Line, Rect } from 'react-native-svg';
+import Svg, { Line, Rect, type StrokeProps } from 'react-native-svg';
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
-import { RADIUS, SPACING } from '../../theme/metrics';
+import { useLayout } from '../../hooks/useLayout';
 import { useTheme } from '../../theme/ThemeProvider';
+import { RADIUS, SPACING } from '../../theme/metrics';
 import type { DayScreenTime } from '../../types/insights';
 import type { LocalDate } from '../../types/timeZone';
+import { HOUR_MS, MINUTE_MS } from '../../utils/units';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 import { useUsageText } from './useUsageText';
 
-const PLOT_HEIGHT = 104;
-const MAX_BAR_HEIGHT = 100;
 const MIN_BAR_HEIGHT = 3;
+const GRID_FRACTIONS = [0, 0.5, 1];
 
 interface WeekChartProps {
   days: DayScreenTime[];
@@ -23,21 +24,26 @@ interface WeekChartProps {
   onSelect(dayIndex: number | null): void;
 }
 
-function Bar({
-  fraction,
-  color,
-  isDimmed,
-}: {
+interface BarProps {
   fraction: number;
+  plotHeight: number;
   color: string;
   isDimmed: boolean;
-}) {
-  const height = Math.max(useAnimatedNumber(fraction) * MAX_BAR_HEIGHT, MIN_BAR_HEIGHT);
+}
+
+/** Rounds up to a whole hour, or to ten minutes below one hour. */
+function roundUpScale(durationMs: number): number {
+  const stepMs = durationMs > HOUR_MS ? HOUR_MS : 10 * MINUTE_MS;
+  return Math.ceil(durationMs / stepMs) * stepMs || HOUR_MS;
+}
+
+function Bar({ fraction, plotHeight, color, isDimmed }: BarProps) {
+  const height = Math.max(useAnimatedNumber(fraction) * plotHeight, MIN_BAR_HEIGHT);
   return (
-    <Svg width="100%" height={PLOT_HEIGHT} aria-hidden>
+    <Svg width="100%" height={plotHeight} aria-hidden>
       <Rect
         x="15%"
-        y={PLOT_HEIGHT - height}
+        y={plotHeight - height}
         width="70%"
         height={height}
         rx={Math.min(8, height / 2)}
@@ -48,56 +54,86 @@ function Bar({
   );
 }
 
+interface ChartLineProps extends StrokeProps {
+  fraction: number;
+  plotHeight: number;
+}
+
+function ChartLine({ fraction, plotHeight, ...strokeProps }: ChartLineProps) {
+  return (
+    <View aria-hidden style={[styles.line, { top: (1 - fraction) * plotHeight }]}>
+      <Svg width="100%" height={1}>
+        <Line x1={0} x2="100%" y1={0.5} y2={0.5} {...strokeProps} />
+      </Svg>
+    </View>
+  );
+}
+
 /** One bar a day. A tap selects a day, and a second tap returns to the whole week. */
 export function WeekChart({ days, today, selectedIndex, limitMs, onSelect }: WeekChartProps) {
   const { t, formatDay, formatWallClock, formatScreenTime } = useUsageText();
   const { colors, toneAccents } = useTheme();
-  const maxMs = Math.max(...days.map(day => day.foregroundMs), limitMs ?? 1);
-  const limitY = PLOT_HEIGHT - ((limitMs ?? 0) / maxMs) * MAX_BAR_HEIGHT;
+  const { isWide, isShort } = useLayout();
+  const plotHeight = isWide && !isShort ? 180 : 108;
+  const scaleMs = roundUpScale(Math.max(...days.map(day => day.foregroundMs), limitMs ?? 0));
 
   return (
-    <View role="radiogroup" aria-label={t('insights.screenTime.chart')} style={styles.chart}>
-      {days.map(({ date, foregroundMs }, dayIndex) => {
-        const isSelected = dayIndex === selectedIndex;
-        return (
-          <Touchable
-            key={dayIndex}
-            role="radio"
-            aria-checked={isSelected}
-            aria-label={`${formatDay(date, today)}: ${formatScreenTime(foregroundMs)}`}
-            onPress={() => onSelect(isSelected ? null : dayIndex)}
-            style={styles.day}
-          >
-            <Bar
-              fraction={foregroundMs / maxMs}
-              isDimmed={selectedIndex !== null && !isSelected}
-              color={toneAccents[foregroundMs > (limitMs ?? Infinity) ? 'warning' : 'info']}
-            />
-            <AppText
-              variant="label"
-              color={isSelected ? 'primary' : 'textMuted'}
-              isCentered
-              maxFontSizeMultiplier={1.3}
+    <View>
+      <AppText
+        aria-hidden
+        variant="label"
+        color="textMuted"
+        maxFontSizeMultiplier={1.3}
+        style={styles.scale}
+      >
+        {formatScreenTime(scaleMs)}
+      </AppText>
+      <View role="radiogroup" aria-label={t('insights.screenTime.chart')} style={styles.chart}>
+        {GRID_FRACTIONS.map(fraction => (
+          <ChartLine
+            key={fraction}
+            fraction={fraction}
+            plotHeight={plotHeight}
+            stroke={colors.border}
+          />
+        ))}
+        {days.map(({ date, foregroundMs }, dayIndex) => {
+          const isSelected = dayIndex === selectedIndex;
+          return (
+            <Touchable
+              key={dayIndex}
+              role="radio"
+              aria-checked={isSelected}
+              aria-label={`${formatDay(date, today)}: ${formatScreenTime(foregroundMs)}`}
+              onPress={() => onSelect(isSelected ? null : dayIndex)}
+              style={styles.day}
             >
-              {formatWallClock(date, { weekday: 'short' })}
-            </AppText>
-          </Touchable>
-        );
-      })}
-      {limitMs !== undefined && (
-        <View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay]}>
-          <Svg width="100%" height={PLOT_HEIGHT}>
-            <Line
-              x1="1%"
-              x2="99%"
-              y1={limitY}
-              y2={limitY}
-              stroke={colors.text}
-              strokeDasharray="4 4"
-            />
-          </Svg>
-        </View>
-      )}
+              <Bar
+                fraction={foregroundMs / scaleMs}
+                plotHeight={plotHeight}
+                isDimmed={selectedIndex !== null && !isSelected}
+                color={toneAccents[foregroundMs > (limitMs ?? Infinity) ? 'warning' : 'info']}
+              />
+              <AppText
+                variant="label"
+                color={isSelected ? 'primary' : 'textMuted'}
+                isCentered
+                maxFontSizeMultiplier={1.3}
+              >
+                {formatWallClock(date, { weekday: 'short' })}
+              </AppText>
+            </Touchable>
+          );
+        })}
+        {limitMs !== undefined && (
+          <ChartLine
+            fraction={limitMs / scaleMs}
+            plotHeight={plotHeight}
+            stroke={colors.text}
+            strokeDasharray="4 4"
+          />
+        )}
+      </View>
     </View>
   );
 }
@@ -105,5 +141,6 @@ export function WeekChart({ days, today, selectedIndex, limitMs, onSelect }: Wee
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row', marginHorizontal: -SPACING.sm },
   day: { flex: 1, gap: SPACING.sm, paddingBottom: SPACING.xs, borderRadius: RADIUS.iconTile },
-  overlay: { pointerEvents: 'none' },
+  line: { position: 'absolute', left: SPACING.sm, right: SPACING.sm, pointerEvents: 'none' },
+  scale: { textAlign: 'right', marginTop: -SPACING.xs, marginBottom: 2 },
 });

@@ -1,8 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import { AppIcon } from '../../components/common/AppIcon';
 import { Row } from '../../components/common/Row';
+import { SectionLabel } from '../../components/common/SectionLabel';
 import { AppSearchScreen } from '../../components/insights/AppSearchScreen';
 import { GoalSheet } from '../../components/insights/GoalSheet';
 import { useUsageText } from '../../components/insights/useUsageText';
@@ -16,11 +16,6 @@ export function AddUsageGoalScreen() {
   const candidates = useAppStore(goalCandidatesStore);
   const [selectedApp, setSelectedApp] = useState<AppLabel | null>(null);
 
-  function selectApp(app: AppLabel) {
-    Keyboard.dismiss();
-    setSelectedApp(app);
-  }
-
   return (
     <>
       <AppSearchScreen
@@ -33,11 +28,13 @@ export function AddUsageGoalScreen() {
           <Row
             leading={<AppIcon packageName={app.packageName} />}
             title={app.label}
-            subtitle={t('insights.goals.weekUse', { duration: formatScreenTime(app.foregroundMs) })}
-            onPress={() => selectApp(app)}
+            subtitle={formatScreenTime(app.foregroundMs)}
+            onPress={() => setSelectedApp(app)}
           />
         )}
-      />
+      >
+        <SectionLabel label={t('insights.lastWeek')} />
+      </AppSearchScreen>
       {selectedApp && (
         <GoalSheet
           app={selectedApp}

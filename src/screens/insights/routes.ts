@@ -4,11 +4,13 @@ import { AppUsageScreen } from './AppUsageScreen';
 import { DataUsageScreen } from './DataUsageScreen';
 import { ScreenTimeScreen } from './ScreenTimeScreen';
 
+type AppSearchParams = { query: string } | undefined;
+
 export type InsightsRouteParams = {
-  AddUsageGoal: undefined;
+  AddUsageGoal: AppSearchParams;
   AppUsage: { packageName: string };
-  DataUsage: undefined;
-  ScreenTime: undefined;
+  DataUsage: AppSearchParams;
+  ScreenTime: AppSearchParams;
 };
 
 export const INSIGHTS_ROUTES: RouteTable<InsightsRouteParams> = {

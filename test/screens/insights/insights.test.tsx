@@ -85,7 +85,7 @@ it('marks the stored figures as outdated when a later pull fails', async () => {
 
   await runInApp(services.background.handleAppResumed);
 
-  expect(screen.getByText('These figures may be out of date')).toBeOnTheScreen();
+  expect(screen.getByText('Figures may be out of date')).toBeOnTheScreen();
   expect(screen.getByText('Clips')).toBeOnTheScreen();
 });
 
@@ -102,6 +102,30 @@ it('finds tethering by its name in the data list', async () => {
 
   expect(screen.getByText('Hotspot and tethering')).toBeOnTheScreen();
   expect(screen.queryByText('Clips')).not.toBeOnTheScreen();
+});
+
+it('keeps the search text after a visit to an app’s page', async () => {
+  await openInsights({
+    preparePhone: phone =>
+      phone.usageGateway.addTransfer({
+        uid: CLIPS.uid,
+        networkType: 'mobile',
+        byteCount: MEGABYTE,
+      }),
+  });
+  await pressButton('See all data use');
+  await runInApp(() => fireEvent.changeText(screen.getByLabelText('Search apps'), 'cli'));
+  await pressButton(/Clips/);
+
+  await pressButton('Back');
+
+  expect(screen.getByLabelText('Search apps')).toHaveDisplayValue('cli');
+});
+
+it('rounds the chart’s scale up to a whole hour', async () => {
+  await openInsights();
+
+  expect(await screen.findByText('2 h', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
 it('shows the time left of a new goal on the app’s page', async () => {
