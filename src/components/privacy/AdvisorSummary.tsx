@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useAppStore } from '../../hooks/useAppStore';
 import { useLayout } from '../../hooks/useLayout';
 import { useLocale } from '../../hooks/useLocale';
-import { privacyReportStore } from '../../stores/privacyStores';
 import type { PrivacyFinding } from '../../types/privacy';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -13,6 +11,7 @@ import { FindingSheet } from './FindingSheet';
 import { NoOpenFindings } from './NoOpenFindings';
 import { UncheckedRules } from './UncheckedRules';
 import { useFindingActions } from './useFindingActions';
+import { usePrivacyReport } from './usePrivacyReport';
 
 /** Keeps only the most urgent finding of each app, so that one app cannot fill the summary. */
 function selectTopFindings(findings: PrivacyFinding[], maxCount: number): PrivacyFinding[] {
@@ -27,7 +26,7 @@ export function AdvisorSummary() {
   const { t } = useLocale();
   const navigation = useNavigation();
   const maxCardCount = useLayout().isWide ? 6 : 3;
-  const reportState = useAppStore(privacyReportStore);
+  const reportState = usePrivacyReport();
   const findings = reportState.data?.findings ?? [];
   const openFindings = findings.filter(finding => finding.status === 'open');
   const actions = useFindingActions(findings);

@@ -42,14 +42,12 @@ export function FindingCard({
   if (resolvedAt === null)
     return <AlertCard {...rowProps} {...getAction()} tone={tone} subtitle={finding.message} />;
 
-  const resolution = t('privacy.advisor.resolvedOn', { date: formatDate(resolvedAt) });
   return (
     <Card stripeTone={tone}>
       <Row
         {...rowProps}
-        subtitle={
-          finding.appLabel === null ? resolution : `${getRuleTitle(finding, t)} · ${resolution}`
-        }
+        subtitle={finding.appLabel === null ? undefined : getRuleTitle(finding, t)}
+        detail={t('privacy.advisor.resolvedOn', { date: formatDate(resolvedAt) })}
       />
     </Card>
   );

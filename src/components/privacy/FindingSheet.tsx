@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLocale } from '../../hooks/useLocale';
 import { PRIVACY_RULES } from '../../services/privacy/privacyRules';
@@ -7,16 +7,17 @@ import type { PrivacyFinding } from '../../types/privacy';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Button } from '../common/Button';
+import { ButtonStack } from '../common/ButtonStack';
 import { Notice } from '../common/Notice';
 import { Sheet } from '../common/Sheet';
 import { FindingIcon } from './FindingIcon';
-import { getFindingTitle, getFindingTone, getRuleTitle } from './privacyPresentation';
 import { SheetHeading } from './SheetHeading';
+import { getFindingTitle, getFindingTone, getRuleTitle } from './privacyPresentation';
 import type { FindingActions } from './useFindingActions';
 
 function Paragraph({ title, text }: { title: string; text: string }) {
   return (
-    <View accessible style={styles.stack}>
+    <View accessible style={{ gap: SPACING.xs }}>
       <AppText variant="rowTitle">{title}</AppText>
       <AppText color="textMuted">{text}</AppText>
     </View>
@@ -33,7 +34,7 @@ function FindingAdvice({ finding, actions }: { finding: PrivacyFinding; actions:
         <Notice tone="warning" icon="health-and-safety" message={t('threats.safetyWarning')} />
       )}
       <Paragraph title={t('privacy.advisor.stepsTitle')} text={t(`privacy.rules.${kind}.steps`)} />
-      <View style={styles.stack}>
+      <ButtonStack>
         <Button
           label={t('common.openSettings')}
           icon="open-in-new"
@@ -52,7 +53,7 @@ function FindingAdvice({ finding, actions }: { finding: PrivacyFinding; actions:
             onPress={() => actions.dismissFinding(finding)}
           />
         )}
-      </View>
+      </ButtonStack>
     </>
   );
 }
@@ -97,7 +98,3 @@ export function FindingSheet({ actions }: { actions: FindingActions }) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  stack: { gap: SPACING.xs },
-});

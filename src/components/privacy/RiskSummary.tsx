@@ -18,7 +18,7 @@ import { RatedAppRow } from './RatedAppRow';
 function RiskCard({ apps }: { apps: RatedApp[] }) {
   const { t } = useLocale();
   const navigation = useNavigation();
-  const topApps = apps.slice(0, useLayout().isWide ? 4 : 0);
+  const topApps = apps.slice(0, useLayout().isWide ? 5 : 0);
   const [selectedPackageName, setSelectedPackageName] = useState<string | null>(null);
   const selectedApp = apps.find(app => app.packageName === selectedPackageName);
 

@@ -1,14 +1,13 @@
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import { ChipGroup } from '../../components/common/ChipGroup';
-import { EmptyState } from '../../components/common/EmptyState';
 import { ListScreen } from '../../components/common/ListScreen';
+import { NoMatchingApps } from '../../components/common/NoMatchingApps';
 import { Notice } from '../../components/common/Notice';
 import { OptionSheet } from '../../components/common/OptionSheet';
 import { SearchField } from '../../components/common/SearchField';
 import { AppPermissionSheet } from '../../components/privacy/AppPermissionSheet';
-import { RISK_LEVELS } from '../../components/privacy/privacyPresentation';
 import { RatedAppRow } from '../../components/privacy/RatedAppRow';
+import { RISK_LEVELS } from '../../components/privacy/privacyPresentation';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useLocale } from '../../hooks/useLocale';
 import type { RatedApp } from '../../services/privacy/createAppRiskService';
@@ -38,11 +37,6 @@ export function AppPermissionsScreen() {
   const matchesFilters = (app: RatedApp) =>
     (risk === 'all' || app.risk === risk) && matchesSearch(app.label, query);
 
-  function selectApp({ packageName }: RatedApp) {
-    Keyboard.dismiss();
-    setSelectedPackageName(packageName);
-  }
-
   return (
     <>
       <ListScreen
@@ -57,12 +51,12 @@ export function AppPermissionsScreen() {
         state={ratedApps}
         items={apps.filter(matchesFilters)}
         getKey={app => app.packageName}
-        renderItem={app => <RatedAppRow app={app} onPress={() => selectApp(app)} />}
+        renderItem={app => (
+          <RatedAppRow app={app} onPress={() => setSelectedPackageName(app.packageName)} />
+        )}
         emptyState={
-          <EmptyState
-            icon="search-off"
-            title={t('privacy.permissions.empty.title')}
-            message={t('privacy.permissions.empty.message')}
+          <NoMatchingApps
+            message={t('privacy.permissions.noMatchHint')}
             action={
               scope === 'installed'
                 ? {

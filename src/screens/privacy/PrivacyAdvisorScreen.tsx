@@ -7,14 +7,13 @@ import { FindingSheet } from '../../components/privacy/FindingSheet';
 import { NoOpenFindings } from '../../components/privacy/NoOpenFindings';
 import { UncheckedRules } from '../../components/privacy/UncheckedRules';
 import { useFindingActions } from '../../components/privacy/useFindingActions';
-import { useAppStore } from '../../hooks/useAppStore';
+import { usePrivacyReport } from '../../components/privacy/usePrivacyReport';
 import { useLocale } from '../../hooks/useLocale';
-import { privacyReportStore } from '../../stores/privacyStores';
 import { FINDING_STATUSES, type FindingStatus } from '../../types/privacy';
 
 export function PrivacyAdvisorScreen() {
   const { t } = useLocale();
-  const reportState = useAppStore(privacyReportStore);
+  const reportState = usePrivacyReport();
   const report = reportState.data;
   const findings = report?.findings ?? [];
   const actions = useFindingActions(findings);
