@@ -103,7 +103,7 @@ export const SCENES: Scene[] = [
     name: 'skipped-items',
     async setUp(preview) {
       await runCleanWithFailures(preview);
-      await preview.pressButton('cleaner.result.showAll', { itemCount: 5 });
+      await preview.pressButton('cleaner.result.seeAll', { itemCount: 5 });
     },
   },
   {

@@ -3,7 +3,7 @@ import { useLocale } from '../../hooks/useLocale';
 import { useSettings } from '../../hooks/useSettings';
 import { MEGABYTE } from '../../utils/units';
 import { AppText } from '../common/AppText';
-import { ChoiceRow } from '../common/ChoiceRow';
+import { ChipGroup } from '../common/ChipGroup';
 import { Row } from '../common/Row';
 import { SectionLabel } from '../common/SectionLabel';
 import { Sheet, SheetRows } from '../common/Sheet';
@@ -26,17 +26,12 @@ function AutoCleanSheet({ onClose }: { onClose(): void }) {
         />
       </SheetRows>
       <SectionLabel label={t('cleaner.autoClean.threshold')} />
-      <SheetRows>
-        {THRESHOLDS_MB.map(autoCleanMinMb => (
-          <ChoiceRow
-            key={autoCleanMinMb}
-            role="radio"
-            title={formatBytes(autoCleanMinMb * MEGABYTE)}
-            isChecked={autoCleanMinMb === settings.autoCleanMinMb}
-            onPress={() => updateSettings({ autoCleanMinMb })}
-          />
-        ))}
-      </SheetRows>
+      <ChipGroup<number>
+        label={t('cleaner.autoClean.threshold')}
+        options={THRESHOLDS_MB.map(value => ({ value, label: formatBytes(value * MEGABYTE) }))}
+        selectedValue={settings.autoCleanMinMb}
+        onSelect={autoCleanMinMb => updateSettings({ autoCleanMinMb })}
+      />
     </Sheet>
   );
 }

@@ -26,7 +26,7 @@ export function CleanResultDetails({ result }: { result: CleanResult }) {
           ))}
           {skippedItems.length > MAX_INLINE_ITEM_COUNT && (
             <Row
-              title={t('cleaner.result.showAll', { itemCount: skippedItems.length })}
+              title={t('cleaner.result.seeAll', { itemCount: skippedItems.length })}
               onPress={() => navigation.navigate('SkippedItems')}
             />
           )}

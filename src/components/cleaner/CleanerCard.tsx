@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useLocale } from '../../hooks/useLocale';
-import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Row } from '../common/Row';
 import { useLastCleanText } from './CleanHistoryRow';
@@ -19,12 +18,9 @@ export function CleanerCard() {
         title={t('cleaner.title')}
         subtitle={status ?? ' '}
         subtitleTone={statusTone}
+        detail={lastCleanText ?? ' '}
         onPress={() => navigation.navigate('Cleaner')}
-      >
-        <AppText variant="caption" color="textMuted">
-          {lastCleanText ?? ' '}
-        </AppText>
-      </Row>
+      />
     </Card>
   );
 }

@@ -1,13 +1,14 @@
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useLayout } from '../../hooks/useLayout';
 import { useLocale } from '../../hooks/useLocale';
 import { isJunk, isSelected, sumItemBytes } from '../../services/cleaner/selection';
-import { useTheme } from '../../theme/ThemeProvider';
 import type { CleanerActivity, CleanerItem, CleanProgress, CleanResult } from '../../types/cleaner';
 import { AppText } from '../common/AppText';
 import { HeroStatus } from '../common/HeroStatus';
 import { Icon } from '../common/Icon';
+import { IndeterminateRing } from '../common/IndeterminateRing';
 import { StatusRing } from '../common/StatusRing';
 import { StorageBar } from './StorageBar';
 
@@ -23,25 +24,22 @@ function CheckRing() {
 
 function AnalysisHero({ fileCount }: { fileCount: number }) {
   const { t } = useLocale();
-  const { colors, isMotionReduced } = useTheme();
   return (
     <>
-      {isMotionReduced ? (
-        <Icon name="search" size={36} color="onHero" />
-      ) : (
-        <ActivityIndicator size="large" color={colors.onHero} aria-hidden />
-      )}
+      <IndeterminateRing size={SMALL_RING_SIZE}>
+        <Icon name="cleaning-services" size={44} color="onHero" />
+      </IndeterminateRing>
       <HeroStatus
         title={t('cleaner.analyzing')}
         subtitle={t('cleaner.filesChecked', { count: fileCount })}
       />
-      <StorageBar />
     </>
   );
 }
 
 function SelectionHero({ items }: { items: CleanerItem[] }) {
   const { t, formatBytes } = useLocale();
+  const { isWide, isShort } = useLayout();
   const selectedItems = items.filter(isSelected);
   const selectedBytes = useAnimatedNumber(sumItemBytes(selectedItems));
 
@@ -56,6 +54,15 @@ function SelectionHero({ items }: { items: CleanerItem[] }) {
   }
   return (
     <>
+      {isWide && !isShort && (
+        <StatusRing
+          tone="warning"
+          fraction={selectedBytes / Math.max(sumItemBytes(items), 1)}
+          size={SMALL_RING_SIZE}
+        >
+          <Icon name="cleaning-services" size={44} color="onHero" />
+        </StatusRing>
+      )}
       <View accessible>
         <AppText variant="display" color="onHero" isCentered maxFontSizeMultiplier={1.4}>
           {formatBytes(selectedBytes)}
@@ -115,6 +122,6 @@ export function CleanerHero({ activity }: { activity: CleanerActivity }) {
       return <ResultHero result={activity.result} />;
     case 'analysisCancelled':
     case 'failed':
-      return <StorageBar />;
+      return null;
   }
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useLayout } from '../../hooks/useLayout';
 import { useLocale } from '../../hooks/useLocale';
 import { speedTestHistoryStore } from '../../stores/speedTestStores';
 import { Row } from '../common/Row';
@@ -8,15 +9,14 @@ import { Skeleton } from '../common/Skeleton';
 import { StoreContent } from '../common/StoreContent';
 import { SpeedTestRow } from './SpeedTestRow';
 
-const RECENT_TEST_COUNT = 3;
-
 export function RecentSpeedTests() {
   const { t } = useLocale();
   const navigation = useNavigation();
+  const maxRowCount = useLayout().isWide ? 6 : 3;
   const history = useAppStore(speedTestHistoryStore);
 
   return (
-    <StoreContent state={history} skeleton={<Skeleton rowCount={RECENT_TEST_COUNT} />}>
+    <StoreContent state={history} skeleton={<Skeleton rowCount={maxRowCount} />}>
       {speedTests => (
         <RowGroup label={t('speedTest.history.title')}>
           {speedTests.length === 0 && (
@@ -27,12 +27,12 @@ export function RecentSpeedTests() {
               subtitle={t('speedTest.history.emptyMessage')}
             />
           )}
-          {speedTests.slice(0, RECENT_TEST_COUNT).map(speedTest => (
+          {speedTests.slice(0, maxRowCount).map(speedTest => (
             <SpeedTestRow key={speedTest.id} speedTest={speedTest} />
           ))}
-          {speedTests.length > RECENT_TEST_COUNT && (
+          {speedTests.length > maxRowCount && (
             <Row
-              title={t('speedTest.history.all')}
+              title={t('speedTest.history.seeAll')}
               onPress={() => navigation.navigate('SpeedTestHistory')}
             />
           )}

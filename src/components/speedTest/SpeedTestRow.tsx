@@ -1,3 +1,4 @@
+import { useLayout } from '../../hooks/useLayout';
 import { useLocale } from '../../hooks/useLocale';
 import type { SpeedTest } from '../../types/speedTest';
 import { AppText } from '../common/AppText';
@@ -13,15 +14,20 @@ export function SpeedTestRow({ speedTest }: { speedTest: SpeedTest }) {
   const { t, formatDateTime } = useLocale();
   const formatMbps = useMbpsFormat();
   const { downMbps, upMbps, pingMs, network, testedAt } = speedTest;
+  const { isNarrow } = useLayout();
+  const pingText = t('speedTest.history.ping', { pingMs });
   return (
     <Row
       {...NETWORK_APPEARANCES[network]}
       title={t('speedTest.history.speeds', { down: formatMbps(downMbps), up: formatMbps(upMbps) })}
       subtitle={`${t(`speedTest.networks.${network}`)} · ${formatDateTime(testedAt)}`}
+      detail={isNarrow ? pingText : undefined}
       trailing={
-        <AppText variant="caption" color="textMuted">
-          {t('speedTest.history.ping', { pingMs })}
-        </AppText>
+        !isNarrow && (
+          <AppText variant="caption" color="textMuted">
+            {pingText}
+          </AppText>
+        )
       }
     />
   );

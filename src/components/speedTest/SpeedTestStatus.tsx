@@ -52,7 +52,7 @@ function ResultStatus({ speedTest, onStart }: { speedTest: SpeedTest; onStart():
     <HeroStatus
       title={t(`speedTest.ratings.${rating}.title`)}
       subtitle={t(`speedTest.ratings.${rating}.message`)}
-      action={{ label: t('speedTest.testAgain'), onPress: onStart }}
+      action={{ label: t('speedTest.testAgain'), icon: 'refresh', onPress: onStart }}
     />
   );
 }

@@ -1,6 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { AppText } from '../../components/common/AppText';
-import { Badge } from '../../components/common/Badge';
 import { EmptyState } from '../../components/common/EmptyState';
 import { FigureStrip } from '../../components/common/FigureStrip';
 import { ListScreen } from '../../components/common/ListScreen';
@@ -23,12 +21,9 @@ function CleanRunRow({
       tone="success"
       title={t('cleaner.freed', { size: formatBytes(bytesFreed) })}
       subtitle={categories.map(category => t(`cleaner.categories.${category}.title`)).join(' · ')}
-      trailing={auto && <Badge label={t('cleaner.history.automatic')} tone="info" />}
-    >
-      <AppText variant="caption" color="textMuted">
-        {formatDateTime(ranAt)}
-      </AppText>
-    </Row>
+      detail={formatDateTime(ranAt)}
+      badge={auto ? { label: t('cleaner.history.automatic'), tone: 'info' } : null}
+    />
   );
 }
 

@@ -32,6 +32,10 @@ export function CleanerScreen() {
     );
   }
 
+  const content = <CleanerContent activity={activity} onAnalyze={startAnalysis} />;
+  if (activity.state === 'analysisCancelled' || activity.state === 'failed')
+    return <Screen title={t('cleaner.title')}>{content}</Screen>;
+
   return (
     <HeroScreen
       // Each state starts at the top, wherever the last one was scrolled to.
@@ -45,7 +49,7 @@ export function CleanerScreen() {
       hero={<CleanerHero activity={activity} />}
       footer={<CleanerFooter activity={activity} />}
     >
-      <CleanerContent activity={activity} onAnalyze={startAnalysis} />
+      {content}
     </HeroScreen>
   );
 }
