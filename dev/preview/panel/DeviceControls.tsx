@@ -11,7 +11,7 @@ export function DeviceControls() {
   }
 
   return (
-    <ControlSection title="Phone">
+    <ControlSection title="System">
       <SelectControl
         label="Connection"
         options={['wifi', 'cellular', 'none']}

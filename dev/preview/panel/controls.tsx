@@ -11,7 +11,7 @@ interface ControlProps<Value> {
 export function ControlSection({ title, children }: PropsWithChildren<{ title: string }>) {
   return (
     <section aria-label={title}>
-      <h2>{title}</h2>
+      <h3>{title}</h3>
       <div className="controls">{children}</div>
     </section>
   );

@@ -1,7 +1,28 @@
 .panel {
   flex: 0 1 720px;
   min-width: 0;
-  padding: 22px 24px 22px 0;
+  display: flex;
+  flex-direction: column;
+}
+.panel header {
+  padding: 22px 24px 12px 0;
+}
+.panel nav {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 6px;
+  margin-top: 12px;
+}
+.panel nav a {
+  padding: 6px 14px;
+  border-radius: 16px;
+  background: #172554;
+  color: #fff;
+  font-weight: 500;
+  text-decoration: none;
+}
+.panel .groups {
+  padding: 0 24px 22px 0;
   overflow-y: auto;
 }
 .panel h1 {
@@ -14,7 +35,6 @@
   color: #334155;
 }
 .panel .sections {
-  margin-top: 16px;
   columns: 300px;
   column-gap: 12px;
 }
@@ -26,6 +46,11 @@
   break-inside: avoid;
 }
 .panel h2 {
+  margin: 0;
+  padding: 12px 0 10px;
+  font-size: 17px;
+}
+.panel h3 {
   margin: 0 0 10px;
   color: #475569;
   font: 500 12px/16px Roboto;
@@ -54,6 +79,9 @@
   color: #1d4ed8;
   font: 500 13px/18px Roboto;
   cursor: pointer;
+}
+.panel button {
+  flex-grow: 1;
 }
 .panel button:hover {
   background: #bfdbfe;
