@@ -4,9 +4,9 @@ import { loadScenes, showScene, waitForLayout } from './support/scenes';
 const VARIANTS = [
   { name: 'light', width: 390, height: 844, colorScheme: 'light', language: 'en-GB' },
   { name: 'dark', width: 390, height: 844, colorScheme: 'dark', language: 'en-GB' },
+  { name: 'small', width: 320, height: 568, colorScheme: 'light', language: 'de-DE' },
   { name: 'landscape', width: 1280, height: 800, colorScheme: 'light', language: 'en-GB' },
   { name: 'tablet', width: 800, height: 1280, colorScheme: 'dark', language: 'es-ES' },
-  { name: 'small', width: 320, height: 568, colorScheme: 'light', language: 'de-DE' },
 ] as const;
 
 test.use({ viewport: VARIANTS[0], deviceScaleFactor: 2 });
