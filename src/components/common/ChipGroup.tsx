@@ -1,4 +1,5 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { RADIUS, SIZE, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { AppText } from './AppText';
@@ -9,53 +10,57 @@ interface ChipGroupProps<Value> {
   label: string;
   options: { value: Value; label: string }[];
   selectedValue: Value;
-  onSelect(value: Value): void;
+  /** Gives the chips equal widths: four to a row, or two with a large font. */
+  isGrid?: boolean;
+  onSelect(value: NoInfer<Value>): void;
 }
 
 export function ChipGroup<Value extends string | number>({
   label,
   options,
   selectedValue,
+  isGrid,
   onSelect,
 }: ChipGroupProps<Value>) {
   const { colors } = useTheme();
+  const { hasLargeText } = useLayout();
+  const gridCellStyle = { flexGrow: 1, flexBasis: hasLargeText ? '40%' : '21%' } as const;
   const selectedColors = { backgroundColor: colors.primary, borderColor: colors.primary };
   const unselectedColors = { backgroundColor: colors.surface, borderColor: colors.border };
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-    >
-      <View role="radiogroup" aria-label={label} style={styles.group}>
-        {options.map(option => {
-          const isSelected = option.value === selectedValue;
-          return (
-            <Touchable
-              key={option.value}
-              role="radio"
-              aria-checked={isSelected}
-              onPress={() => onSelect(option.value)}
-              style={styles.target}
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map(option => {
+        const isSelected = option.value === selectedValue;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onSelect(option.value)}
+            style={[styles.target, isGrid && gridCellStyle]}
+          >
+            <View
+              style={[
+                styles.chip,
+                isGrid && styles.gridChip,
+                isSelected ? selectedColors : unselectedColors,
+              ]}
             >
-              <View style={[styles.chip, isSelected ? selectedColors : unselectedColors]}>
-                <AppText variant="action" color={isSelected ? 'onPrimary' : 'text'}>
-                  {option.label}
-                </AppText>
-              </View>
-            </Touchable>
-          );
-        })}
-      </View>
-    </ScrollView>
+              <AppText variant="action" color={isSelected ? 'onPrimary' : 'text'} isCentered>
+                {option.label}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0 },
-  group: { flexDirection: 'row', gap: SPACING.sm },
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   target: { minHeight: SIZE.touchTarget, justifyContent: 'center', borderRadius: RADIUS.pill },
+  gridChip: { paddingHorizontal: 0 },
   chip: {
     paddingHorizontal: SPACING.base,
     paddingVertical: SPACING.sm,

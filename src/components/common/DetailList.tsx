@@ -20,7 +20,13 @@ export function DetailList({ details }: { details: Detail[] }) {
             <AppText variant="caption" color="textMuted" style={!isNarrow && styles.label}>
               {label}
             </AppText>
-            <AppText variant="action" selectable style={styles.value}>
+            {/* An added hyphen would falsify an address or a checksum. */}
+            <AppText
+              variant="action"
+              selectable
+              android_hyphenationFrequency="none"
+              style={styles.value}
+            >
               {value}
             </AppText>
           </View>

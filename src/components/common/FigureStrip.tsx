@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
+import { useLayout } from '../../hooks/useLayout';
 import { useLocale } from '../../hooks/useLocale';
 import type { Tone } from '../../theme/colors';
 import { SPACING } from '../../theme/metrics';
@@ -17,28 +18,36 @@ export interface Figure {
 function FigureCell({ label, value, tone, hasDivider }: Figure & { hasDivider: boolean }) {
   const { colors } = useTheme();
   const { formatNumber } = useLocale();
+  const { hasLargeText } = useLayout();
+  const maxFontScale = hasLargeText ? undefined : 1.3;
+  const dividerStyle = hasLargeText ? styles.dividerAbove : styles.dividerBeside;
   const isCount = typeof value === 'number';
   const animatedCount = useAnimatedNumber(isCount ? value : 0);
   return (
     <View
       accessible
-      style={[styles.cell, hasDivider && styles.divided, { borderColor: colors.border }]}
+      style={[
+        !hasLargeText && styles.cell,
+        hasDivider && dividerStyle,
+        { borderColor: colors.border },
+      ]}
     >
-      <AppText variant="title" color={tone} isCentered maxFontSizeMultiplier={1.3}>
+      <AppText variant="title" color={tone} isCentered maxFontSizeMultiplier={maxFontScale}>
         {isCount ? formatNumber(animatedCount) : value}
       </AppText>
-      <AppText variant="caption" color="textMuted" isCentered maxFontSizeMultiplier={1.5}>
+      <AppText variant="caption" color="textMuted" isCentered maxFontSizeMultiplier={maxFontScale}>
         {label}
       </AppText>
     </View>
   );
 }
 
-/** Two or three figures side by side. `isBare` leaves out the card, for use inside another one. */
+/** Two or three figures, stacked with a large font. `isBare` leaves out the card, for use inside another one. */
 export function FigureStrip({ figures, isBare }: { figures: Figure[]; isBare?: boolean }) {
+  const { hasLargeText } = useLayout();
   const Container = isBare ? View : Card;
   return (
-    <Container style={styles.strip}>
+    <Container style={[styles.strip, hasLargeText && styles.stacked]}>
       {figures.map((figure, index) => (
         <FigureCell key={index} {...figure} hasDivider={index > 0} />
       ))}
@@ -49,5 +58,7 @@ export function FigureStrip({ figures, isBare }: { figures: Figure[]; isBare?: b
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', paddingVertical: 14 },
   cell: { flex: 1, paddingHorizontal: SPACING.xs },
-  divided: { borderLeftWidth: 1 },
+  stacked: { flexDirection: 'column', gap: SPACING.sm },
+  dividerAbove: { borderTopWidth: 1, paddingTop: SPACING.sm },
+  dividerBeside: { borderLeftWidth: 1 },
 });

@@ -17,6 +17,8 @@ export interface ListScreenProps<Item> extends ScreenProps {
   getKey(item: Item): string;
   renderItem(item: Item): ReactElement;
   emptyState: ReactNode;
+  /** Scrolls with the list, below its last item. */
+  listFooter?: ReactNode;
   /** `rows` joins the items in one card. `cards` spaces out items that are cards themselves. */
   itemLayout?: 'rows' | 'cards';
 }
@@ -33,6 +35,7 @@ export function ListScreen<Item>(props: ListScreenProps<Item>) {
     getKey,
     renderItem,
     emptyState,
+    listFooter,
     itemLayout = 'rows',
     footer,
     children,
@@ -69,6 +72,9 @@ export function ListScreen<Item>(props: ListScreenProps<Item>) {
         }
         ItemSeparatorComponent={itemLayout === 'rows' ? Divider : CardGap}
         ListHeaderComponent={children ? <View style={styles.listHeader}>{children}</View> : null}
+        ListFooterComponent={
+          listFooter ? <View style={styles.listFooter}>{listFooter}</View> : null
+        }
         ListEmptyComponent={<StoreContent state={state}>{() => emptyState}</StoreContent>}
         initialNumToRender={14}
         windowSize={7}
@@ -83,6 +89,7 @@ export function ListScreen<Item>(props: ListScreenProps<Item>) {
 const styles = StyleSheet.create({
   list: { gap: 0 },
   listHeader: { gap: SPACING.md, paddingBottom: SPACING.md },
+  listFooter: { gap: SPACING.xs, paddingTop: SPACING.md },
   row: { overflow: 'hidden' },
   firstRow: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   lastRow: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },

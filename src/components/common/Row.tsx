@@ -16,6 +16,7 @@ export interface RowProps {
   subtitleTone?: Tone;
   /** A muted line below the subtitle. */
   detail?: string;
+  /** With a large font it gives its width to the text. */
   icon?: IconName;
   tone?: Tone;
   /** Replaces the icon tile, for example with an AppIcon. */
@@ -54,7 +55,7 @@ export function Row({
   const mainStyle = [styles.main, !isNarrow && (action ? styles.besideAction : styles.flexible)];
   const content = (
     <>
-      {props.leading ?? (icon && <IconTile icon={icon} tone={props.tone} />)}
+      {props.leading ?? (icon && !hasLargeText && <IconTile icon={icon} tone={props.tone} />)}
       <View style={styles.flexible}>
         <AppText variant="rowTitle">{title}</AppText>
         {subtitle ? (

@@ -10,6 +10,7 @@ import { useTheme } from '../../theme/ThemeProvider';
 const RING_RADIUS = 40;
 const RING_WIDTH = 5.2;
 const SHORT_SCREEN_SCALE = 0.72;
+const TABLET_SCALE = 1.3;
 
 export type RingTone = keyof typeof RING_COLORS;
 
@@ -31,10 +32,16 @@ function buildArcPath(startTurns: number, sweepTurns: number): string {
   return `M${getPoint(startTurns)} ${arc} ${getPoint(startTurns + sweepTurns / 2)} ${arc} ${getPoint(startTurns + sweepTurns)}`;
 }
 
-/** The hero's ring. It shrinks with its content on a short screen. */
+function useRingScale(): number {
+  const { isShort, isWide } = useLayout();
+  if (isShort) return SHORT_SCREEN_SCALE;
+  return isWide ? TABLET_SCALE : 1;
+}
+
+/** The hero's ring. With its content, it shrinks on a short screen and grows on a tablet. */
 export function StatusRing({ tone, fraction = 1, size = 184, isGauge, children }: StatusRingProps) {
   const { colors } = useTheme();
-  const scale = useLayout().isShort ? SHORT_SCREEN_SCALE : 1;
+  const scale = useRingScale();
   const filledFraction = useAnimatedNumber(Math.min(fraction, 1));
   const [startTurns, sweepTurns] = isGauge ? [0.625, 0.75] : [0, 1];
   const stroke = { fill: 'none', strokeWidth: RING_WIDTH, strokeLinecap: 'round' } as const;
@@ -53,8 +60,8 @@ export function StatusRing({ tone, fraction = 1, size = 184, isGauge, children }
           />
         )}
       </Svg>
-      <View style={[StyleSheet.absoluteFill, styles.content, { transform: [{ scale }] }]}>
-        {children}
+      <View style={[StyleSheet.absoluteFill, styles.content]}>
+        <View style={[styles.content, { width: size, transform: [{ scale }] }]}>{children}</View>
       </View>
     </View>
   );

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useLayout } from '../../hooks/useLayout';
 import { RADIUS, SIZE, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { AppText } from './AppText';
@@ -21,6 +22,7 @@ function Snackbar({
   props: { action },
 }: ToastConfigParams<{ action?: ButtonAction }>) {
   const { colors } = useTheme();
+  const { hasLargeText } = useLayout();
   useAnnouncement(isVisible ? (text1 ?? null) : null);
   if (!isVisible) return null;
 
@@ -30,8 +32,14 @@ function Snackbar({
   }
 
   return (
-    <View style={[styles.snackbar, { backgroundColor: colors.toast }]}>
-      <AppText role="alert" color="onToast" style={styles.message}>
+    <View
+      style={[styles.snackbar, hasLargeText && styles.wrapped, { backgroundColor: colors.toast }]}
+    >
+      <AppText
+        role="alert"
+        color="onToast"
+        style={[styles.message, hasLargeText && styles.fullWidth]}
+      >
         {text1}
       </AppText>
       {action && (
@@ -68,6 +76,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     borderRadius: RADIUS.iconTile,
   },
+  wrapped: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  fullWidth: { flexBasis: '100%' },
   message: { flex: 1, paddingHorizontal: SPACING.base, paddingVertical: 14 },
   action: {
     minHeight: SIZE.touchTarget,

@@ -16,12 +16,12 @@ const APPEARANCES = {
 
 export function NextScanCard() {
   const { t } = useLocale();
-  const { formatWallClock, formatTimeOfDay } = useScheduleFormatters();
+  const { formatLongDate, formatTimeOfDay } = useScheduleFormatters();
 
   function describeNextScan(nextScan: NextScan): string {
     if (nextScan.state !== 'planned') return t(`schedule.next.${nextScan.state}.message`);
     const { date, time } = nextScan;
-    return t('common.time.dateAt', { date: formatWallClock(date), time: formatTimeOfDay(time) });
+    return t('common.time.dateAt', { date: formatLongDate(date), time: formatTimeOfDay(time) });
   }
 
   return (

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useLocale } from '../../hooks/useLocale';
 import { Button } from '../common/Button';
-import { OptionGrid } from '../common/OptionGrid';
+import { ChipGroup } from '../common/ChipGroup';
+import { SectionLabel } from '../common/SectionLabel';
 import { Sheet } from '../common/Sheet';
 import { useScheduleFormatters } from './useScheduleFormatters';
 
@@ -29,13 +30,16 @@ export function TimeSheet({ initialTime, onSave, onClose }: TimeSheetProps) {
 
   return (
     <Sheet title={t('schedule.time')} onClose={onClose}>
-      <OptionGrid
+      <ChipGroup
+        isGrid
         label={t('schedule.hour')}
         options={HOURS.map(value => ({ value, label: formatTimeOfDay(`${value}:${minute}`) }))}
         selectedValue={hour}
         onSelect={setHour}
       />
-      <OptionGrid
+      <SectionLabel label={t('schedule.minute')} />
+      <ChipGroup
+        isGrid
         label={t('schedule.minute')}
         options={MINUTES.map(value => ({ value, label: `:${value}` }))}
         selectedValue={minute}

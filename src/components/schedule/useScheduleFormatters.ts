@@ -14,13 +14,13 @@ export function useScheduleFormatters() {
     /** `time` is HH:mm. */
     formatTimeOfDay: (time: string) =>
       formatWallClock(`${REFERENCE_SUNDAY}T${time}:00Z`, {
-        hour: 'numeric',
+        hour: hourCycle === 'h23' ? '2-digit' : 'numeric',
         minute: '2-digit',
         hourCycle,
       }),
     formatWeekday: (weekday: number) =>
       formatWallClock(addCalendarDays(REFERENCE_SUNDAY, weekday), { weekday: 'long' }),
-    formatWallClock: (date: LocalDate) =>
+    formatLongDate: (date: LocalDate) =>
       formatWallClock(date, { weekday: 'long', day: 'numeric', month: 'long' }),
   };
 }
