@@ -1,3 +1,4 @@
+import { FAKE_NETWORKS } from '../../dev/fakes/wifi/fakeNetworks';
 import type { PreviewDriver } from '../support/previewTest';
 import type { Scene } from '../support/scenes';
 
@@ -29,6 +30,10 @@ export const SCENES: Scene[] = [
     name: 'home-issues',
     async setUp(preview) {
       await runFullScan(preview);
+      await preview.runInPage(
+        ({ phone }, network) => phone.wifiGateway.joinNetwork(network),
+        FAKE_NETWORKS.openWithPortal,
+      );
       await preview.openRoute('Home');
     },
   },
@@ -44,6 +49,13 @@ export const SCENES: Scene[] = [
     async setUp(preview) {
       await preview.runInPage(({ phone }) => phone.permissionGateway.setGranted('storage', false));
       await runCleanScan(preview);
+      await preview.openRoute('Home');
+    },
+  },
+  {
+    name: 'home-scanning',
+    async setUp(preview) {
+      await startSlowScan(preview);
       await preview.openRoute('Home');
     },
   },
@@ -95,6 +107,7 @@ export const SCENES: Scene[] = [
       await preview.pressButton('threats.deleteFile');
     },
   },
+  { name: 'threats-empty', setUp: preview => preview.openRoute('OpenThreats') },
   { name: 'protection', setUp: preview => preview.openRoute('Protection') },
   { name: 'history-empty', setUp: preview => preview.openRoute('ScanHistory') },
   {

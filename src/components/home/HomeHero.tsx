@@ -9,12 +9,13 @@ import { ShieldMark } from '../common/ShieldMark';
 import { StatusRing } from '../common/StatusRing';
 import { ScanProgressRing } from '../scan/ScanProgressRing';
 
-const SHIELD_SIZE = 64;
+const SHIELD_SIZE = 72;
 
 interface HomeHeroProps {
   /** Null if no scan has completed, and undefined while that is not known. */
   lastScan: ScanRun | null | undefined;
   issueCount: number;
+  hasDangerousIssue: boolean;
 }
 
 function getHomeStatus({ lastScan, issueCount }: HomeHeroProps) {
@@ -28,7 +29,7 @@ function HomeRing(props: HomeHeroProps) {
   switch (getHomeStatus(props)) {
     case 'issuesFound':
       return (
-        <StatusRing tone="danger">
+        <StatusRing tone={props.hasDangerousIssue ? 'danger' : 'warning'}>
           <AppText
             variant="display"
             color="onHero"
@@ -84,7 +85,7 @@ export function HomeHero(props: HomeHeroProps) {
     <>
       <HomeRing {...props} />
       <HeroStatus
-        title={t(`home.statuses.${getHomeStatus(props)}`)}
+        title={t(`home.statuses.${getHomeStatus(props)}`, { count: props.issueCount })}
         subtitle={describeLastScan()}
         action={{ ...scanAction, label: t('scan.scanNow') }}
       />

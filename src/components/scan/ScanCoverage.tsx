@@ -6,15 +6,25 @@ import { Button } from '../common/Button';
 import { Row, type RowProps } from '../common/Row';
 import { RowGroup } from '../common/RowGroup';
 
-/** Lists what a run did not check, or checked only in part. */
+function CoverageRows({ label, rows }: { label?: string; rows: RowProps[] }) {
+  if (rows.length === 0) return null;
+  return (
+    <RowGroup label={label}>
+      {rows.map(row => (
+        <Row key={row.title} tone="neutral" {...row} />
+      ))}
+    </RowGroup>
+  );
+}
+
+/** Lists what limits the result of the whole run. */
 export function ScanCoverage({ scanRun }: { scanRun: ScanRun }) {
-  const { t, formatBytes } = useLocale();
+  const { t } = useLocale();
   const storage = usePermission('storage');
-  const { status, itemsCheckedLocally, itemsSkipped, directoriesSkipped, archivesNotChecked } =
-    scanRun;
+  const { status, itemsCheckedLocally } = scanRun;
   const rows: RowProps[] = [];
 
-  // With no threats to list, ScanVerdict states this.
+  // With no threats to list, ScanVerdictHero states this.
   if (status !== 'done' && scanRun.threatsFound > 0) {
     rows.push({
       icon: 'hourglass-disabled',
@@ -51,6 +61,14 @@ export function ScanCoverage({ scanRun }: { scanRun: ScanRun }) {
           : t('scan.coverage.savedVerdicts'),
     });
   }
+  return <CoverageRows rows={rows} />;
+}
+
+export function UncheckedItems({ scanRun }: { scanRun: ScanRun }) {
+  const { t, formatBytes } = useLocale();
+  const { archivesNotChecked, itemsSkipped, directoriesSkipped } = scanRun;
+  const rows: RowProps[] = [];
+
   if (archivesNotChecked > 0) {
     rows.push({
       icon: 'folder-zip',
@@ -76,13 +94,5 @@ export function ScanCoverage({ scanRun }: { scanRun: ScanRun }) {
       subtitle: t('scan.coverage.directoriesSkippedReason'),
     });
   }
-
-  if (rows.length === 0) return null;
-  return (
-    <RowGroup>
-      {rows.map(row => (
-        <Row key={row.title} tone="neutral" {...row} />
-      ))}
-    </RowGroup>
-  );
+  return <CoverageRows label={t('scan.coverage.notChecked')} rows={rows} />;
 }

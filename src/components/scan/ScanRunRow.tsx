@@ -4,7 +4,7 @@ import type { Tone } from '../../theme/colors';
 import type { ScanRun, ScanType } from '../../types/scan';
 import type { IconName } from '../common/Icon';
 import { Row } from '../common/Row';
-import { getIncompleteReason } from './ScanVerdict';
+import { getIncompleteReason } from './ScanVerdictHero';
 
 export const SCAN_TYPE_ICONS: Record<ScanType, IconName> = {
   full: 'radar',
@@ -26,7 +26,9 @@ export function ScanRunRow({ scanRun }: { scanRun: ScanRun }) {
   }
 
   function openRun() {
-    if (scanRun.status === 'running' && !scanRun.paused) navigation.navigate('ScanProgress');
+    // A real-time check is stored as a file scan, and has no progress to show.
+    if (scanRun.status === 'running' && !scanRun.paused && scanRun.type !== 'file')
+      navigation.navigate('ScanProgress');
     else navigation.navigate('ScanResults', { scanRunId: scanRun.id });
   }
 

@@ -12,23 +12,26 @@ import type { ThreatActions } from './useThreatActions';
 
 export function ThreatCard({ threat, actions }: { threat: Threat; actions: ThreatActions }) {
   const { t } = useLocale();
-  const { isNarrow } = useLayout();
+  const { isNarrow, isWide } = useLayout();
   const getLabels = (label: string) => ({ label, accessibilityLabel: `${label}: ${threat.label}` });
 
   return (
-    <Card stripeTone={getThreatTone(threat)} isPadded>
-      <ThreatHeading threat={threat} titleVariant="rowTitle">
-        <AppText variant="caption" color="textMuted" numberOfLines={1} ellipsizeMode="middle">
-          {describeLocation(threat, t)}
-        </AppText>
-      </ThreatHeading>
+    <Card stripeTone={getThreatTone(threat)} isPadded style={isWide && styles.horizontal}>
+      <View style={isWide && styles.heading}>
+        <ThreatHeading threat={threat} titleVariant="rowTitle">
+          <AppText variant="caption" color="textMuted" numberOfLines={1} ellipsizeMode="middle">
+            {describeLocation(threat, t)}
+          </AppText>
+        </ThreatHeading>
+      </View>
       {threat.status === 'open' && (
         <View style={styles.actions}>
           <Button
             {...getLabels(getRemovalLabel(threat, t))}
             variant="destructive"
             isCompact
-            style={[styles.flexible, isNarrow && styles.fullWidth]}
+            // In Yoga, flexGrow would widen the buttons' row until the heading has no width.
+            style={isWide ? styles.wideRemoval : [styles.flexible, isNarrow && styles.fullWidth]}
             onPress={() => actions.beginRemoval(threat)}
           />
           <Button
@@ -52,6 +55,9 @@ export function ThreatCard({ threat, actions }: { threat: Threat; actions: Threa
 }
 
 const styles = StyleSheet.create({
+  horizontal: { flexDirection: 'row', alignItems: 'center' },
+  heading: { flex: 1 },
+  wideRemoval: { minWidth: 136 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
   flexible: { flexGrow: 1 },
   fullWidth: { width: '100%' },

@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { useLocale } from '../../hooks/useLocale';
 import { SPACING } from '../../theme/metrics';
 import type { Threat } from '../../types/threats';
@@ -15,11 +16,13 @@ interface ThreatHeadingProps extends PropsWithChildren {
 
 export function ThreatHeading({ threat, titleVariant, children }: ThreatHeadingProps) {
   const { t } = useLocale();
+  const { hasLargeText } = useLayout();
   const tone = getThreatTone(threat);
   const badgeLabel =
     threat.status === 'open'
       ? t(`common.levels.${threat.severity}`)
       : t(`threats.statuses.${threat.status}`);
+  const badge = <Badge label={badgeLabel} tone={tone} />;
   return (
     <View accessible style={styles.heading}>
       <TargetIcon item={threat} tone={tone} />
@@ -31,13 +34,15 @@ export function ThreatHeading({ threat, titleVariant, children }: ThreatHeadingP
           {threat.detectionName}
         </AppText>
         {children}
+        {hasLargeText && <View style={styles.badgeBelow}>{badge}</View>}
       </View>
-      <Badge label={badgeLabel} tone={tone} />
+      {!hasLargeText && badge}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  badgeBelow: { alignItems: 'flex-start', marginTop: SPACING.xs },
   text: { flex: 1 },
 });

@@ -16,6 +16,7 @@ interface ThreatListScreenProps extends PropsWithChildren {
   /** Opens the details of this threat. */
   initialThreatId?: string;
   emptyState: ReactNode;
+  listFooter?: ReactNode;
 }
 
 /** A list of threat cards with the sheets that their actions open. */

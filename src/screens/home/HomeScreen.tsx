@@ -25,16 +25,28 @@ export function HomeScreen() {
   const { lastScan, openThreats = [] } = status.data ?? {};
   const otherIssues = [useWifiIssue(), useJunkIssue()].filter(issue => issue !== null);
   const blockedSiteCount = useBlockedSiteCount();
+  const issueCount = openThreats.length + otherIssues.length;
+  const hasDangerousIssue =
+    openThreats.length > 0 || otherIssues.some(({ tone }) => tone === 'danger');
+  // One card stands for all threats, so the label explains a count that the cards do not show.
+  const issuesLabel =
+    openThreats.length > 1 && otherIssues.length > 0
+      ? t('home.issueBreakdown', { threatCount: openThreats.length, count: otherIssues.length })
+      : t('common.needsAttention');
 
   return (
     <HeroScreen
       title="Quillon"
-      hero={<HomeHero lastScan={lastScan} issueCount={openThreats.length + otherIssues.length} />}
+      hero={
+        <HomeHero
+          lastScan={lastScan}
+          issueCount={issueCount}
+          hasDangerousIssue={hasDangerousIssue}
+        />
+      }
     >
       {status.status === 'error' && <ErrorState onRetry={status.reloadData} />}
-      {openThreats.length + otherIssues.length > 0 && (
-        <SectionLabel label={t('common.needsAttention')} />
-      )}
+      {issueCount > 0 && <SectionLabel label={issuesLabel} />}
       <ThreatIssueCard threats={openThreats} />
       {otherIssues.map(issue => (
         <AlertCard key={issue.icon} {...issue} />

@@ -1,5 +1,8 @@
+import { HeroScreen } from '../../components/common/HeroScreen';
+import { UncheckedItems } from '../../components/scan/ScanCoverage';
+import { ScanDetails } from '../../components/scan/ScanDetails';
 import { ScanSummary } from '../../components/scan/ScanSummary';
-import { ScanVerdict } from '../../components/scan/ScanVerdict';
+import { ScanVerdictHero } from '../../components/scan/ScanVerdictHero';
 import { ThreatListScreen } from '../../components/threats/ThreatListScreen';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useLocale } from '../../hooks/useLocale';
@@ -10,14 +13,25 @@ export function ScanResultsScreen() {
   const { t } = useLocale();
   const { scanRunId } = useRouteParams<'ScanResults'>();
   const result = useAppStore(scanResultStore, scanRunId);
-  const scanRun = result.data?.scanRun;
+  const { scanRun, threats } = result.data ?? {};
+  const title = t('scan.results.title');
 
+  if (scanRun && threats?.length === 0) {
+    return (
+      <HeroScreen title={title} hero={<ScanVerdictHero scanRun={scanRun} />}>
+        <ScanSummary scanRun={scanRun} />
+        <UncheckedItems scanRun={scanRun} />
+        <ScanDetails scanRun={scanRun} />
+      </HeroScreen>
+    );
+  }
   return (
     <ThreatListScreen
-      title={t('scan.results.title')}
+      title={title}
       state={result}
-      threats={result.data?.threats}
-      emptyState={scanRun && <ScanVerdict scanRun={scanRun} />}
+      threats={threats}
+      emptyState={null}
+      listFooter={scanRun && <UncheckedItems scanRun={scanRun} />}
     >
       {scanRun && <ScanSummary scanRun={scanRun} />}
     </ThreatListScreen>

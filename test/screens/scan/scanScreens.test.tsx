@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { DOWNLOADS_PATH } from '../../../dev/fakes/createFakeFileSystem';
 import type { FakePhone } from '../../../dev/fakes/createFakePhone';
-import { advanceTime, openTab, pressButton, renderApp } from '../../support/renderApp';
+import { FAKE_NETWORKS } from '../../../dev/fakes/wifi/fakeNetworks';
+import { advanceTime, openTab, pressButton, renderApp, runInApp } from '../../support/renderApp';
 import { EICAR_TEXT, PACKAGE_NAME } from '../../support/scanFixtures';
 
 const EICAR_PATH = `${DOWNLOADS_PATH}/eicar.com`;
@@ -46,6 +47,18 @@ describe('Home', () => {
     await pressButton('Back');
 
     expect(await screen.findByText('Issues found')).toBeOnTheScreen();
+  });
+
+  it('explains a count that includes several threats and another issue', async () => {
+    const { phone } = await renderResults(({ fileSystem }) => {
+      fileSystem.writeFile(EICAR_PATH, EICAR_TEXT);
+      fileSystem.writeFile(`${DOWNLOADS_PATH}/eicar.txt`, EICAR_TEXT);
+    });
+    await runInApp(() => phone.wifiGateway.joinNetwork(FAKE_NETWORKS.openWithPortal));
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('2 threats and 1 other issue')).toBeOnTheScreen();
   });
 
   it('says that only apps are scanned without storage access', async () => {
