@@ -4,16 +4,17 @@ import { useLocale } from '../../hooks/useLocale';
 import { SPACING } from '../../theme/metrics';
 import { ONBOARDING_PANELS, type OnboardingPanel } from '../../types/onboarding';
 import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
 import { HeroScreen } from '../common/HeroScreen';
 import { HeroStatus } from '../common/HeroStatus';
 import { Icon } from '../common/Icon';
 import { ShieldMark } from '../common/ShieldMark';
 import { StatusRing } from '../common/StatusRing';
 import { PageIndicator } from './PageIndicator';
+import { StepButtons } from './StepButtons';
 import { SwipeArea } from './SwipeArea';
 
 const RING_HEIGHT_FRACTION = 0.34;
+const MAX_RING_SIZE = 300;
 const PANEL_ICONS = { privacy: 'lock', performance: 'speed' } as const;
 
 interface IntroPanelProps {
@@ -25,7 +26,7 @@ interface IntroPanelProps {
 
 function PanelHero({ panel, fraction }: { panel: OnboardingPanel; fraction: number }) {
   const { height, isShort } = useLayout();
-  const ringSize = Math.round(height * RING_HEIGHT_FRACTION);
+  const ringSize = Math.min(MAX_RING_SIZE, Math.round(height * RING_HEIGHT_FRACTION));
   return (
     <>
       <StatusRing tone="progress" fraction={fraction} size={ringSize}>
@@ -45,7 +46,7 @@ export function IntroPanel({ panel, onNext, onBack, onSkip }: IntroPanelProps) {
   const { isShort } = useLayout();
   const pageIndex = ONBOARDING_PANELS.indexOf(panel);
   const pageCount = ONBOARDING_PANELS.length;
-  const nextLabel = t(pageIndex === pageCount - 1 ? 'onboarding.start' : 'onboarding.next');
+  const isLastPage = pageIndex === pageCount - 1;
 
   return (
     <SwipeArea onSwipeLeft={onNext} onSwipeRight={onBack}>
@@ -55,8 +56,17 @@ export function IntroPanel({ panel, onNext, onBack, onSkip }: IntroPanelProps) {
         footer={
           <>
             <PageIndicator pageIndex={pageIndex} pageCount={pageCount} />
-            <Button label={nextLabel} onPress={onNext} />
-            <Button label={t('onboarding.skip')} variant="text" onPress={onSkip} />
+            <StepButtons
+              main={{
+                label: t(isLastPage ? 'onboarding.start' : 'onboarding.next'),
+                onPress: onNext,
+              }}
+              other={
+                isLastPage
+                  ? { label: t('common.back'), onPress: onBack }
+                  : { label: t('onboarding.skip'), onPress: onSkip }
+              }
+            />
           </>
         }
       >
@@ -67,6 +77,12 @@ export function IntroPanel({ panel, onNext, onBack, onSkip }: IntroPanelProps) {
           <AppText color="textMuted" isCentered>
             {t(`onboarding.panels.${panel}.message`)}
           </AppText>
+          {/* On the first panel, so that Skip cannot pass it. These lookups need no permission. */}
+          {pageIndex === 0 && (
+            <AppText variant="caption" color="textMuted" isCentered>
+              {t('onboarding.lookupDisclosure')}
+            </AppText>
+          )}
         </View>
       </HeroScreen>
     </SwipeArea>

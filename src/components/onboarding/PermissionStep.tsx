@@ -6,7 +6,6 @@ import { useLayout } from '../../hooks/useLayout';
 import { useLocale } from '../../hooks/useLocale';
 import { usePermission } from '../../hooks/usePermission';
 import { useServices } from '../../hooks/useServices';
-import { SPACING } from '../../theme/metrics';
 import { ONBOARDING_PERMISSIONS, type OnboardingPermission } from '../../types/onboarding';
 import { Button } from '../common/Button';
 import { HeroScreen } from '../common/HeroScreen';
@@ -18,6 +17,7 @@ import { StatusRing } from '../common/StatusRing';
 import { PERMISSION_ICONS } from '../permissions/permissionPresentation';
 import { PermissionReasonRow } from '../permissions/PermissionReasonRow';
 import { PERMISSION_REASONS } from '../permissions/permissionReasons';
+import { StepButtons } from './StepButtons';
 
 interface PermissionStepProps {
   kind: OnboardingPermission;
@@ -65,14 +65,14 @@ export function PermissionStep({ kind, onNext, onBack }: PermissionStepProps) {
   }
 
   const requestButtons = (
-    <>
-      <Button
-        label={t(kind === 'accessibility' ? 'permissions.disclosure.agree' : 'common.allow')}
-        isDisabled={isPending}
-        onPress={() => runAction(requestPermission)}
-      />
-      <Button label={t('common.later')} variant="text" onPress={onNext} />
-    </>
+    <StepButtons
+      main={{
+        label: t(kind === 'accessibility' ? 'permissions.disclosure.agree' : 'common.allow'),
+        isDisabled: isPending,
+        onPress: () => runAction(requestPermission),
+      }}
+      other={{ label: t('common.later'), onPress: onNext }}
+    />
   );
 
   return (
@@ -89,7 +89,7 @@ export function PermissionStep({ kind, onNext, onBack }: PermissionStepProps) {
         ))}
       </RowGroup>
       {/* Not a fixed footer: on a small screen, that would allow consent to an unseen disclosure. */}
-      <View style={{ marginTop: 'auto', gap: SPACING.xs }}>
+      <View style={{ marginTop: 'auto' }}>
         {isGranted ? <Button label={t('common.continue')} onPress={onNext} /> : requestButtons}
       </View>
     </HeroScreen>

@@ -43,6 +43,8 @@ it('makes the five requests in order and leads to Home', async () => {
 });
 
 it.each([
+  ['security', /checksums of your apps/],
+  ['security', /public DNS, gateway and proxy addresses/],
   ['storage', /checksum of each file and app is sent/],
   ['accessibility', /URL bar/],
   ['accessibility', /names of visible apps/],
