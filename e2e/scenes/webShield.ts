@@ -67,7 +67,7 @@ export const SCENES: Scene[] = [
     name: 'blocked-sites-clear',
     async setUp(preview) {
       await openBlockedSites(preview);
-      await preview.pressButton('webShield.blockedSites.clear');
+      await preview.pressButton('common.clearList');
     },
   },
   { name: 'link-form', setUp: preview => preview.openRoute('LinkCheck') },

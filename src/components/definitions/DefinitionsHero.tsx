@@ -5,13 +5,14 @@ import type { DefinitionsStatus } from '../../types/definitions';
 import { AppText } from '../common/AppText';
 import { HeroStatus } from '../common/HeroStatus';
 import { Icon, type IconName } from '../common/Icon';
+import { IndeterminateRing } from '../common/IndeterminateRing';
 import { StatusRing, type RingTone } from '../common/StatusRing';
 import { getHeadline, type Headline } from './definitionsPresentation';
 
 const RING_SIZE = 148;
 
-const RINGS: Record<Headline, { tone: RingTone; icon: IconName; fraction?: number }> = {
-  checking: { tone: 'progress', icon: 'sync', fraction: 0 },
+const RINGS: Record<Headline, { tone: RingTone; icon: IconName }> = {
+  checking: { tone: 'progress', icon: 'sync' },
   downloading: { tone: 'progress', icon: 'download' },
   installing: { tone: 'progress', icon: 'download-done' },
   failed: { tone: 'warning', icon: 'sync-problem' },
@@ -21,10 +22,14 @@ const RINGS: Record<Headline, { tone: RingTone; icon: IconName; fraction?: numbe
   installed: { tone: 'progress', icon: 'security' },
 };
 
-function IconRing({ icon, ...ringProps }: (typeof RINGS)[Headline]) {
-  return (
-    <StatusRing {...ringProps} size={RING_SIZE}>
-      <Icon name={icon} size={52} color="onHero" />
+function HeadlineRing({ headline }: { headline: Headline }) {
+  const { icon, tone } = RINGS[headline];
+  const content = <Icon name={icon} size={52} color="onHero" />;
+  return headline === 'checking' || headline === 'installing' ? (
+    <IndeterminateRing size={RING_SIZE}>{content}</IndeterminateRing>
+  ) : (
+    <StatusRing tone={tone} size={RING_SIZE}>
+      {content}
     </StatusRing>
   );
 }
@@ -77,7 +82,7 @@ export function DefinitionsHero({ status }: { status: DefinitionsStatus }) {
 
   return (
     <>
-      <IconRing {...RINGS[headline]} />
+      <HeadlineRing headline={headline} />
       <HeroStatus
         title={t(`definitions.headlines.${headline}`)}
         subtitle={areUpdatesEnabled ? lastCheckText : t('definitions.updatesOff')}
@@ -91,7 +96,7 @@ export function LoadingHero() {
   const { t } = useLocale();
   return (
     <>
-      <IconRing {...RINGS.checking} />
+      <HeadlineRing headline="checking" />
       <HeroStatus title={t('common.loading')} />
     </>
   );

@@ -1,12 +1,16 @@
+import { View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useLocale } from '../../hooks/useLocale';
 import { useServices } from '../../hooks/useServices';
 import { OWN_PACKAGE_NAME } from '../../types/apps';
 import type { PermissionKind } from '../../types/permissions';
+import { SPACING } from '../../theme/metrics';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { Notice } from '../common/Notice';
 import { Row } from '../common/Row';
-import { SheetRows } from '../common/Sheet';
+import { Sheet, SheetRows } from '../common/Sheet';
 
 export function RestrictedSettingsSheet({ kind }: { kind: PermissionKind }) {
   const { t } = useLocale();
@@ -39,20 +43,30 @@ export function AdvancedProtectionSheet() {
   const { permissions, systemSettings } = useServices();
   const { runAction } = useAction();
 
+  function openSecuritySettings() {
+    permissions.closePrompt();
+    runAction(() => systemSettings.openScreen({ name: 'security' }));
+  }
+
   return (
-    <ConfirmSheet
-      title={t('permissions.advancedProtection.title')}
-      message={t('permissions.advancedProtection.message')}
-      confirmLabel={t('permissions.advancedProtection.action')}
-      cancelLabel={t('permissions.advancedProtection.keep')}
-      onConfirm={() => runAction(() => systemSettings.openScreen({ name: 'security' }))}
-      onClose={permissions.closePrompt}
-    >
+    <Sheet title={t('permissions.advancedProtection.title')} onClose={permissions.closePrompt}>
+      <AppText color="textMuted">{t('permissions.advancedProtection.message')}</AppText>
       <Notice
         tone="success"
         icon="verified-user"
         message={t('permissions.advancedProtection.advice')}
       />
-    </ConfirmSheet>
+      <View style={{ gap: SPACING.xs }}>
+        <Button
+          label={t('permissions.advancedProtection.keep')}
+          onPress={permissions.closePrompt}
+        />
+        <Button
+          label={t('permissions.advancedProtection.action')}
+          variant="text"
+          onPress={openSecuritySettings}
+        />
+      </View>
+    </Sheet>
   );
 }

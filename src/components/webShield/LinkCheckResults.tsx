@@ -1,3 +1,4 @@
+import { useLayout } from '../../hooks/useLayout';
 import { useLocale } from '../../hooks/useLocale';
 import type { CheckedLink } from '../../types/webShield';
 import { Button } from '../common/Button';
@@ -36,7 +37,9 @@ function ResultButtons({ links, onRetry, onCancel, onCheckAnother }: LinkCheckRe
 
 export function LinkCheckResults(props: LinkCheckResultsProps) {
   const { t } = useLocale();
+  const { isShort } = useLayout();
   const { links, onRetry } = props;
+  const buttons = <ResultButtons {...props} />;
   return (
     <ListScreen
       title={t('webShield.linkCheck.title')}
@@ -46,7 +49,8 @@ export function LinkCheckResults(props: LinkCheckResultsProps) {
       getKey={link => link.address}
       renderItem={link => <CheckedLinkCard link={link} />}
       emptyState={null}
-      footer={<ResultButtons {...props} />}
+      listFooter={isShort && buttons}
+      footer={!isShort && buttons}
     >
       <LinkCheckSummary links={links} />
       <SectionLabel label={t('webShield.linkCheck.linkCount', { count: links.length })} />

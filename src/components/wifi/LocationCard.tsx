@@ -16,7 +16,7 @@ export function LocationCard({ network }: { network: WifiNetwork }) {
   return (
     <AlertCard
       icon={isGranted ? 'location-off' : 'location-on'}
-      tone="info"
+      tone="warning"
       title={t(isGranted ? 'wifi.location.isOff' : 'common.needsPermission')}
       subtitle={t('wifi.location.reason')}
       actionLabel={t(isGranted ? 'wifi.location.turnOn' : 'common.allow')}

@@ -2,6 +2,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLocale } from '../../hooks/useLocale';
 import type { PasswordRating } from '../../types/wifi';
 import { EmptyState } from '../common/EmptyState';
+import { Notice } from '../common/Notice';
 import { Row } from '../common/Row';
 import { RowGroup } from '../common/RowGroup';
 
@@ -13,7 +14,7 @@ const APPEARANCES = {
   weak: { icon: 'gpp-maybe', tone: 'warning' },
 } as const;
 
-const ADVICE_NAMES = { strong: 'none', ok: 'lengthenPassword', weak: 'changePassword' } as const;
+const ADVICE_NAMES = { ok: 'lengthenPassword', weak: 'changePassword' } as const;
 
 export function PasswordRatingScale() {
   const { t } = useLocale();
@@ -40,14 +41,17 @@ export function PasswordRatingResult({ rating, onDone }: PasswordRatingResultPro
   const { t } = useLocale();
   const title = t(`wifi.password.ratings.${rating}.title`);
   const reason = t(`wifi.findings.password.${rating}.reason`);
-  const advice = t(`wifi.advice.${ADVICE_NAMES[rating]}`);
   useAnnouncement(title);
   return (
     <EmptyState
       {...APPEARANCES[rating]}
       title={title}
-      message={`${reason} ${advice}`}
+      message={reason}
       action={{ label: t('common.done'), onPress: onDone }}
-    />
+    >
+      {rating !== 'strong' && (
+        <Notice icon="lightbulb-outline" message={t(`wifi.advice.${ADVICE_NAMES[rating]}`)} />
+      )}
+    </EmptyState>
   );
 }

@@ -38,7 +38,7 @@ export function WifiOptions() {
         <PermissionRow
           kind="backgroundLocation"
           icon="share-location"
-          title={t('wifi.location.backgroundTitle')}
+          title={t('permissions.kinds.backgroundLocation.name')}
           subtitle={t('wifi.location.backgroundReason')}
         />
       )}

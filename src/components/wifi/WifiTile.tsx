@@ -16,6 +16,7 @@ export function WifiTile() {
       tone={STATUS_TONES[status ?? 'notScanned']}
       title={t('wifi.shortTitle')}
       status={status === 'safe' && name ? t('wifi.namedSafe', { name }) : statusText}
+      statusTone={status === 'unsafe' || status === 'warn' ? STATUS_TONES[status] : undefined}
       onPress={() => navigation.navigate('WifiScan')}
     />
   );

@@ -3,6 +3,7 @@ import { useLocale } from '../../hooks/useLocale';
 import { describeIssue } from '../../services/wifi/describeIssue';
 import type { AlertCardProps } from '../common/AlertCard';
 import { useWifiNetwork } from './useWifiNetwork';
+import { getOutcomeBadge } from './wifiPresentation';
 
 /** The Home card, for the current network only. */
 export function useWifiIssue(): AlertCardProps | null {
@@ -10,10 +11,10 @@ export function useWifiIssue(): AlertCardProps | null {
   const navigation = useNavigation();
   const { scan } = useWifiNetwork();
   const issue = scan && describeIssue(t, scan);
-  if (issue === null) return null;
+  if (!scan || !issue) return null;
   return {
     icon: 'wifi',
-    tone: 'warning',
+    tone: getOutcomeBadge(t, scan).tone,
     title: issue.title,
     subtitle: issue.cause,
     actionLabel: t('wifi.issue.view'),

@@ -23,7 +23,7 @@ export function DiagnosticLogScreen() {
       items={log.data}
       getKey={entry => String(entry.id)}
       renderItem={({ event, detail, loggedAt }) => (
-        <Row title={event} subtitle={`${formatDateTime(loggedAt)}\n${detail}`.trim()} />
+        <Row title={event} subtitle={formatDateTime(loggedAt)} detail={detail} />
       )}
       emptyState={
         <EmptyState

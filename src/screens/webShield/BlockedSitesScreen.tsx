@@ -27,7 +27,7 @@ export function BlockedSitesScreen() {
         renderItem={site => <BlockedSiteItem site={site} onPress={() => setSelectedSite(site)} />}
         emptyState={
           <EmptyState
-            icon="public"
+            icon="block"
             title={t('webShield.blockedSites.emptyTitle')}
             message={t('webShield.blockedSites.emptyMessage')}
           />

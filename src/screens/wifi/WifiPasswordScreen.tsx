@@ -60,7 +60,7 @@ export function WifiPasswordScreen() {
           onChangeText={setPassword}
           onSubmitEditing={checkPassword}
         />
-        <Notice icon="lock" message={t('wifi.password.privacy')} />
+        <Notice icon="lock-outline" message={t('wifi.password.privacy')} />
       </Card>
       <PasswordRatingScale />
     </Screen>

@@ -115,7 +115,7 @@ describe('Check a link', () => {
 
     await pressButton('Check links');
 
-    for (const text of ['1 dangerous link', 'Dangerous', 'Could not be checked', 'No known threat'])
+    for (const text of ['1 dangerous link', 'Dangerous', 'Couldn’t check', 'No known threat'])
       expect(screen.getByText(text)).toBeVisible();
   });
 
