@@ -15,10 +15,10 @@ interface Connection {
   close(onSuccess: () => void, onError: ErrorCallback): void;
 }
 
+type LibraryCall<Result> = (onResult: (result: Result) => void, onError: ErrorCallback) => void;
+
 /** The library reports failures as plain objects. */
-function callLibrary<Result>(
-  call: (onResult: (result: Result) => void, onError: ErrorCallback) => void,
-) {
+function callLibrary<Result>(call: LibraryCall<Result>) {
   return new Promise<Result>((resolve, reject) => {
     call(resolve, error =>
       reject(new Error(`SQLite call failed: ${error?.message ?? String(error)}`)),
@@ -28,18 +28,20 @@ function callLibrary<Result>(
 
 function wrapConnection(connection: Connection): Database {
   let lastCall: Promise<unknown> = Promise.resolve();
+  let isClosed = false;
 
-  function trackCall<Result>(call: Promise<Result>): Promise<Result> {
-    lastCall = call.catch(() => undefined);
-    return call;
+  function enqueueCall<Result>(call: LibraryCall<Result>): Promise<Result> {
+    // The library would never settle the call.
+    if (isClosed) return Promise.reject(new Error('SQLite call failed: database is closed'));
+    const result = callLibrary(call);
+    lastCall = result.catch(() => undefined);
+    return result;
   }
 
   return {
     async query<Row>(sql: string, parameters: SqlValue[] = []) {
-      const result = await trackCall(
-        callLibrary<ResultSet>((onResult, onError) =>
-          connection.executeSql(sql, parameters, onResult, onError),
-        ),
+      const result = await enqueueCall<ResultSet>((onResult, onError) =>
+        connection.executeSql(sql, parameters, onResult, onError),
       );
       return result.rows.raw() as Row[];
     },
@@ -49,12 +51,13 @@ function wrapConnection(connection: Connection): Database {
         sql,
         parameters,
       ]);
-      return trackCall(
-        callLibrary<void>((onSuccess, onError) => connection.sqlBatch(batch, onSuccess, onError)),
+      return enqueueCall<void>((onSuccess, onError) =>
+        connection.sqlBatch(batch, onSuccess, onError),
       );
     },
 
     async close() {
+      isClosed = true;
       // The library refuses to close while its queue, which is first in, first out, is running.
       await lastCall;
       await callLibrary<void>((onSuccess, onError) => connection.close(onSuccess, onError));
