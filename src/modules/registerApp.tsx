@@ -15,12 +15,21 @@ import { registerBackgroundHandlers } from './realtime/registerBackgroundHandler
 
 const NATIVE_VIEWS = { HtmlView };
 
+/** Sends the cause to logcat and LogBox, because the diagnostics log needs the services. */
+function reportStartupError(error: unknown): never {
+  const isFatal = false;
+  ErrorUtils.getGlobalHandler()(error, isFatal);
+  throw error;
+}
+
 /** Registers the roots and headless tasks that the Kotlin code starts by name. `Frame` wraps each root. */
 export function registerApp(
   dependencies: Dependencies,
   Frame: ComponentType<PropsWithChildren> = Fragment,
 ) {
-  const getServices = createLazyValue(() => createServices(dependencies)).getValue;
+  const getServices = createLazyValue(() =>
+    createServices(dependencies).catch(reportStartupError),
+  ).getValue;
 
   function registerRoot(name: string, Root: ComponentType<RootProps>) {
     AppRegistry.registerComponent(name, () => () => (
