@@ -58,8 +58,29 @@ export default defineConfig(
       ],
       'no-restricted-globals': [
         'error',
-        { name: 'URL', message: "React Native's URL misreads hostnames. Use the WHATWG parser." },
-        { name: 'fetch', message: 'fetch stalls while timers are paused. Use a client in api/.' },
+        {
+          checkGlobalObject: true,
+          globals: [
+            {
+              name: 'URL',
+              message: "React Native's URL misreads hostnames. Use the WHATWG parser.",
+            },
+            {
+              name: 'fetch',
+              message: 'fetch stalls while timers are paused. Use a client in api/.',
+            },
+            { name: 'FinalizationRegistry', message: 'Hermes lacks it.' },
+          ],
+        },
+      ],
+      // TypeScript's libraries up to ES2020 declare these. tsc rejects the APIs of test/hermes/missingApis.ts.
+      'no-restricted-properties': [
+        'error',
+        ...['DisplayNames', 'Locale', 'PluralRules', 'RelativeTimeFormat'].map(property => ({
+          object: 'Intl',
+          property,
+          message: 'Hermes lacks it.',
+        })),
       ],
     },
   },
