@@ -14,6 +14,7 @@
  * Source conventions: no wildcard platform imports; members of Android classes need an explicit
  * receiver (this.startForeground(), Service.START_STICKY), also inside apply { }.
  * Suppress a false positive with a line in .ci/kotlin-baseline.txt: FileName.kt [CODE] message
+ * A baseline line that suppresses nothing is an error.
  */
 const { execFileSync, spawnSync } = require('node:child_process');
 const fs = require('node:fs');
@@ -201,15 +202,19 @@ function checkKotlin(projectDirectory, sourceDirectory, outputDirectory) {
   }
   const baselinePath = path.join(projectDirectory, '.ci/kotlin-baseline.txt');
   const baselineLines = fs.existsSync(baselinePath)
-    ? fs.readFileSync(baselinePath, 'utf8').split('\n')
+    ? fs.readFileSync(baselinePath, 'utf8').split(/\r?\n/).filter(Boolean)
     : [];
+  const unusedBaselineLines = new Set(baselineLines);
   let errorCount = 0;
   let suppressedCount = 0;
   for (const [filePath, source] of sources) {
     for (const diagnostic of source.diagnostics) {
       const baselineKey = `${path.basename(filePath)} [${diagnostic.code}] ${diagnostic.message}`;
-      if (isCausedByMissingSdk(diagnostic, source) || baselineLines.includes(baselineKey)) {
+      if (isCausedByMissingSdk(diagnostic, source)) {
         suppressedCount += 1;
+      } else if (baselineLines.includes(baselineKey)) {
+        suppressedCount += 1;
+        unusedBaselineLines.delete(baselineKey);
       } else {
         errorCount += 1;
         console.log(
@@ -218,6 +223,8 @@ function checkKotlin(projectDirectory, sourceDirectory, outputDirectory) {
       }
     }
   }
+  for (const line of unusedBaselineLines) console.log(`unused baseline line: ${line}`);
+  errorCount += unusedBaselineLines.size;
   console.log(`files=${sources.size} errors=${errorCount} suppressed=${suppressedCount}`);
   return errorCount === 0 ? 0 : 1;
 }
