@@ -22,7 +22,7 @@ const os = require('node:os');
 const path = require('node:path');
 
 const PLATFORM_IMPORT =
-  /^import ((?:androidx?|org\.json|org\.xmlpull|okhttp3|okio|com\.facebook\.drawee|com\.wireguard)\.[\w.]*\w|com\.facebook\.react\.(?:PackageList|ReactNativeApplicationEntryPoint\.\w+)|[\w.]+\.(?:R|BuildConfig))(?: as (\w+))?$/;
+  /^import ((?:androidx?|dalvik|org\.json|org\.xmlpull|okhttp3|okio|com\.facebook\.drawee|com\.wireguard)\.[\w.]*\w|com\.facebook\.react\.(?:PackageList|ReactNativeApplicationEntryPoint\.\w+)|[\w.]+\.(?:R|BuildConfig))(?: as (\w+))?$/;
 const DIAGNOSTIC_LINE = /^(.+\.kt):(\d+):(\d+): error: (?:\[(\w+)\] )?(.*)$/;
 const CASCADING_CODE =
   /^(CANNOT_INFER_\w+|NEW_INFERENCE_NO_INFORMATION_FOR_PARAMETER|\w*_AMBIGUITY|EQUALITY_NOT_APPLICABLE|OPERATOR_MODIFIER_REQUIRED|INAPPLICABLE_CANDIDATE|CONST_VAL_WITH_NON_CONST_INITIALIZER|UNRESOLVED_REFERENCE_WRONG_RECEIVER)$/;
