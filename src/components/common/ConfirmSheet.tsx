@@ -1,8 +1,7 @@
-import { View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale';
-import { SPACING } from '../../theme/metrics';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { ButtonStack } from './ButtonStack';
 import { Sheet, type SheetProps } from './Sheet';
 
 interface ConfirmSheetProps extends SheetProps {
@@ -33,14 +32,14 @@ export function ConfirmSheet({
     <Sheet title={title} onClose={onClose}>
       <AppText color="textMuted">{message}</AppText>
       {children}
-      <View style={{ gap: SPACING.xs, marginTop: SPACING.xs }}>
+      <ButtonStack>
         <Button
           label={props.confirmLabel}
           variant={props.isDestructive ? 'destructive' : 'primary'}
           onPress={handleConfirm}
         />
         <Button label={props.cancelLabel ?? t('common.cancel')} variant="text" onPress={onClose} />
-      </View>
+      </ButtonStack>
     </Sheet>
   );
 }

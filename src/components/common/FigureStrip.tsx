@@ -42,7 +42,7 @@ function FigureCell({ label, value, tone, hasDivider }: Figure & { hasDivider: b
   );
 }
 
-/** Two or three figures, stacked with a large font. `isBare` leaves out the card, for use inside another one. */
+/** Two or three figures. `isBare` leaves out the card, for use inside another one. */
 export function FigureStrip({ figures, isBare }: { figures: Figure[]; isBare?: boolean }) {
   const { hasLargeText } = useLayout();
   const Container = isBare ? View : Card;

@@ -15,9 +15,9 @@ export function DefinitionsDetails({ status }: { status: DefinitionsStatus }) {
       <SectionLabel label={t('definitions.knownThreats')} />
       <FigureStrip
         figures={[
-          { label: t('definitions.figures.apps'), value: apps },
-          { label: t('definitions.figures.files'), value: files },
-          { label: t('definitions.figures.sites'), value: sites },
+          { label: t('definitions.figures.apps', { count: apps }), value: apps },
+          { label: t('definitions.figures.files', { count: files }), value: files },
+          { label: t('definitions.figures.sites', { count: sites }), value: sites },
         ]}
       />
       <RowGroup label={t('definitions.onThisPhone')}>

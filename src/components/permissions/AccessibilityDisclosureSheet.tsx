@@ -1,9 +1,8 @@
-import { View } from 'react-native';
 import { useLocale } from '../../hooks/useLocale';
 import { useServices } from '../../hooks/useServices';
-import { SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
+import { ButtonStack } from '../common/ButtonStack';
 import { Sheet, SheetRows } from '../common/Sheet';
 import { PermissionReasonRow } from './PermissionReasonRow';
 import { PERMISSION_REASONS } from './permissionReasons';
@@ -20,10 +19,10 @@ export function AccessibilityDisclosureSheet() {
           <PermissionReasonRow key={reason.name} {...reason} />
         ))}
       </SheetRows>
-      <View style={{ gap: SPACING.xs }}>
+      <ButtonStack>
         <Button label={t('permissions.disclosure.agree')} onPress={acceptDisclosure} />
         <Button label={t('common.later')} variant="text" onPress={closePrompt} />
-      </View>
+      </ButtonStack>
     </Sheet>
   );
 }

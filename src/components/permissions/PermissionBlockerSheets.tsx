@@ -1,12 +1,11 @@
-import { View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useLocale } from '../../hooks/useLocale';
 import { useServices } from '../../hooks/useServices';
 import { OWN_PACKAGE_NAME } from '../../types/apps';
 import type { PermissionKind } from '../../types/permissions';
-import { SPACING } from '../../theme/metrics';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
+import { ButtonStack } from '../common/ButtonStack';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { Notice } from '../common/Notice';
 import { Row } from '../common/Row';
@@ -56,7 +55,7 @@ export function AdvancedProtectionSheet() {
         icon="verified-user"
         message={t('permissions.advancedProtection.advice')}
       />
-      <View style={{ gap: SPACING.xs }}>
+      <ButtonStack>
         <Button
           label={t('permissions.advancedProtection.keep')}
           onPress={permissions.closePrompt}
@@ -66,7 +65,7 @@ export function AdvancedProtectionSheet() {
           variant="text"
           onPress={openSecuritySettings}
         />
-      </View>
+      </ButtonStack>
     </Sheet>
   );
 }

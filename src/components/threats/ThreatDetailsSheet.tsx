@@ -4,10 +4,10 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useLocale } from '../../hooks/useLocale';
 import { getAppOrigin } from '../../services/apps/getAppOrigin';
 import { installedAppsStore } from '../../stores/appStores';
-import { SPACING } from '../../theme/metrics';
 import type { Threat } from '../../types/threats';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
+import { ButtonStack } from '../common/ButtonStack';
 import { DetailList } from '../common/DetailList';
 import { Notice } from '../common/Notice';
 import { Sheet } from '../common/Sheet';
@@ -55,7 +55,7 @@ export function ThreatDetailsSheet({
           { label: 'SHA-256', value: threat.sha256 },
         ]}
       />
-      <View style={{ gap: SPACING.xs }}>
+      <ButtonStack>
         <Button
           label={getRemovalLabel(threat, t)}
           variant="destructive"
@@ -75,7 +75,7 @@ export function ThreatDetailsSheet({
             onPress={() => navigation.navigate('ThreatGuide', { category: threat.category })}
           />
         </View>
-      </View>
+      </ButtonStack>
     </Sheet>
   );
 }
