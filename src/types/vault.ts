@@ -38,6 +38,8 @@ export type VaultStatus = 'notSetUp' | 'ready' | 'keyUnavailable';
 export interface ImportedOriginal {
   itemId: string;
   uri: string;
+  /** The root of its volume. The rest of its path is in the item's encrypted metadata. */
+  volumePath: string;
 }
 
 export interface ImportReport {

@@ -22,3 +22,8 @@ export function isInsideDirectory(path: string, directoryPath: string): boolean 
 export function getDisplayPath(path: string): string {
   return path.replace(VOLUME_ROOT, '');
 }
+
+/** Returns the root of the shared storage volume that holds `path`, or an empty string. */
+export function getVolumePath(path: string): string {
+  return /^\/storage\/(emulated\/\d+|[^/]+)/.exec(path)?.[0] ?? '';
+}

@@ -1,5 +1,5 @@
 import type { GalleryPhoto, PhotoMetadata } from '../../types/vault';
-import { getFileName } from '../../utils/paths';
+import { getFileName, getParentPath } from '../../utils/paths';
 import type { ServiceContext } from '../serviceContext';
 import { copyChunks, createChunkSource, hasSameContent, type ChunkSource } from './chunkSources';
 
@@ -43,6 +43,12 @@ export function createGalleryAccess({
     }
   }
 
+  /** MediaStore lists neither the trash nor a volume that is removed. The latter rejects here. */
+  async function isOnDisk(path: string): Promise<boolean> {
+    const siblings = await fileSystem.readDirectory(getParentPath(path));
+    return siblings.some(sibling => sibling.path.replace(/\/\.trashed-\d+-/, '/') === path);
+  }
+
   return {
     /** `pickedName` only chooses between files that all have the content of `copy`. */
     async findOriginal(copy: ChunkSource, pickedName: string): Promise<IdentifiedOriginal | null> {
@@ -58,16 +64,17 @@ export function createGalleryAccess({
     },
 
     /** Deletes `uri` only if it still equals `vaultContent`, and resolves only once it is gone. */
-    async deleteOriginal(uri: string, vaultContent: ChunkSource) {
+    async deleteOriginal(uri: string, importedPath: string, vaultContent: ChunkSource) {
       // Without the permission, a photo that exists looks deleted.
       if (!(await permissions.checkPermission('storage')))
         throw new Error('the storage permission is required to delete an original');
       const photo = await mediaStore.findPhoto(uri);
-      if (photo === null) return;
-      if (!(await hasSameContent(openPhoto(uri, photo.sizeBytes), vaultContent)))
-        throw new Error(`uri=${uri} has changed since the import`);
-      await mediaStore.deletePhoto(uri);
-      if ((await mediaStore.findPhoto(uri)) || (await fileSystem.getEntry(photo.path)))
+      if (photo !== null) {
+        if (!(await hasSameContent(openPhoto(uri, photo.sizeBytes), vaultContent)))
+          throw new Error(`uri=${uri} has changed since the import`);
+        await mediaStore.deletePhoto(uri);
+      }
+      if ((await mediaStore.findPhoto(uri)) || (await isOnDisk(photo?.path ?? importedPath)))
         throw new Error(`uri=${uri} still exists after its deletion`);
     },
 

@@ -7,6 +7,7 @@ import type {
   VaultReport,
 } from '../../types/vault';
 import { createLazyValue } from '../../utils/concurrency';
+import { getVolumePath } from '../../utils/paths';
 import type { ServiceContext } from '../serviceContext';
 import type { BatchRunner } from './createBatchRunner';
 import type { GalleryAccess } from './createGalleryAccess';
@@ -78,7 +79,10 @@ export function createVaultTransfers(dependencies: VaultTransferDependencies) {
         report.hadStorageAccess,
       );
       report.succeededCount += 1;
-      if (original) report.originals.push({ itemId, uri: original.photo.uri });
+      if (original) {
+        const { uri, path } = original.photo;
+        report.originals.push({ itemId, uri, volumePath: getVolumePath(path) });
+      }
       if (original?.hasOtherCopies) report.hasOtherCopies = true;
       await batchRunner.storeImportReport(report);
     });
@@ -118,9 +122,11 @@ export function createVaultTransfers(dependencies: VaultTransferDependencies) {
       }),
 
     deleteOriginals: (originals: ImportedOriginal[]) =>
-      runItemBatch('deleteOriginals', originals, async ({ itemId, uri }, itemFiles) =>
-        gallery.deleteOriginal(uri, await itemFiles.openFile(itemId, 'photo')),
-      ),
+      runItemBatch('deleteOriginals', originals, async ({ itemId, uri, volumePath }, itemFiles) => {
+        const { relativePath, originalName } = await itemFiles.readMetadata(itemId);
+        const path = `${volumePath}/${relativePath ?? ''}${originalName}`;
+        await gallery.deleteOriginal(uri, path, await itemFiles.openFile(itemId, 'photo'));
+      }),
 
     restoreItems: (ids: string[]) =>
       runItemBatch('restore', ids, async (id, itemFiles) => {

@@ -252,6 +252,20 @@ describe('deletion of the original', () => {
     expect(imported.phone.fileSystem.hasPath(imported.path)).toBe(true);
   });
 
+  it("fails if it is in the gallery's trash", async () => {
+    const { phone, path, deleteOriginal } = await importOnePhoto();
+    phone.fileSystem.renameFile(path, path.replace(/[^/]+$/, '.trashed-1800000000-$&'));
+
+    expect(await deleteOriginal()).toMatchObject({ failedCount: 1 });
+  });
+
+  it('fails if its volume has been removed', async () => {
+    const { phone, deleteOriginal } = await importOnePhoto();
+    phone.fileSystem.removePath('/storage');
+
+    expect(await deleteOriginal()).toMatchObject({ failedCount: 1 });
+  });
+
   it('succeeds if the user has already deleted it', async () => {
     const { phone, path, deleteOriginal } = await importOnePhoto();
     phone.fileSystem.removePath(path);
