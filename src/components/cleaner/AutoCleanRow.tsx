@@ -9,7 +9,7 @@ import { SectionLabel } from '../common/SectionLabel';
 import { Sheet, SheetRows } from '../common/Sheet';
 import { SwitchRow } from '../common/SwitchRow';
 
-const THRESHOLDS_MB = [100, 250, 500, 1000, 2000];
+const THRESHOLDS_MB = [100, 250, 500, 1000];
 
 function AutoCleanSheet({ onClose }: { onClose(): void }) {
   const { t, formatBytes } = useLocale();
@@ -26,10 +26,11 @@ function AutoCleanSheet({ onClose }: { onClose(): void }) {
         />
       </SheetRows>
       <SectionLabel label={t('cleaner.autoClean.threshold')} />
-      <ChipGroup<number>
+      <ChipGroup
         label={t('cleaner.autoClean.threshold')}
         options={THRESHOLDS_MB.map(value => ({ value, label: formatBytes(value * MEGABYTE) }))}
         selectedValue={settings.autoCleanMinMb}
+        isGrid
         onSelect={autoCleanMinMb => updateSettings({ autoCleanMinMb })}
       />
     </Sheet>

@@ -1,23 +1,16 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
-import type { PropsWithChildren, ReactElement } from 'react';
-import type { StoreState } from '../../hooks/useAppStore';
 import { useLocale } from '../../hooks/useLocale';
 import type { RouteParams } from '../../navigation/routes';
 import { useRouteParams } from '../../navigation/useRouteParams';
 import { matchesSearch } from '../../utils/text';
-import { ListScreen } from '../common/ListScreen';
+import { ListScreen, type ListScreenProps } from '../common/ListScreen';
 import { NoMatchingApps } from '../common/NoMatchingApps';
 import { SearchField } from '../common/SearchField';
 
 type AppSearchRouteName = 'AddUsageGoal' | 'DataUsage' | 'ScreenTime';
 
-interface AppSearchScreenProps<Item> extends PropsWithChildren {
-  title: string;
-  state: StoreState<unknown>;
-  items: Item[] | undefined;
-  getKey(item: Item): string;
+interface AppSearchScreenProps<Item> extends Omit<ListScreenProps<Item>, 'emptyState'> {
   getLabel(item: Item): string;
-  renderItem(item: Item): ReactElement;
 }
 
 /** A list of apps under a search field. `children` stand between the two until a search starts. */

@@ -74,13 +74,14 @@ export function GoalSheet({ app, goal, onClose, onSaved }: GoalSheetProps) {
           onPress={() => setLimitMin(longerLimitMin)}
         />
       </View>
-      <ChipGroup<number>
+      <ChipGroup
         label={t('insights.goals.presets')}
         options={PRESET_LIMITS_MIN.map(value => ({
           value,
           label: formatDuration(value * MINUTE_MS),
         }))}
         selectedValue={limitMin}
+        isGrid
         onSelect={setLimitMin}
       />
       <ButtonStack>

@@ -31,9 +31,9 @@ interface BarProps {
   isDimmed: boolean;
 }
 
-/** Rounds up to a whole hour, or to ten minutes below one hour. */
+/** Rounds up to a whole hour, or to ten minutes up to two hours. */
 function roundUpScale(durationMs: number): number {
-  const stepMs = durationMs > HOUR_MS ? HOUR_MS : 10 * MINUTE_MS;
+  const stepMs = durationMs > 2 * HOUR_MS ? HOUR_MS : 10 * MINUTE_MS;
   return Math.ceil(durationMs / stepMs) * stepMs || HOUR_MS;
 }
 

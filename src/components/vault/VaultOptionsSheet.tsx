@@ -17,6 +17,7 @@ export function VaultOptionsSheet(props: VaultOptionsSheetProps) {
         {props.hasPhotos && (
           <Row
             icon="check-circle-outline"
+            tone="privacy"
             title={t('vault.grid.select')}
             onPress={props.onSelectPhotos}
           />

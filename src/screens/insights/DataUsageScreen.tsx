@@ -19,11 +19,13 @@ export function DataUsageScreen() {
       getKey={source => source.sourceId}
       getLabel={source => getSourceLabel(source, t)}
       renderItem={source => <DataSourceRow source={source} largestSource={sources?.[0]} />}
+      listFooter={
+        <AppText variant="caption" color="textMuted" isCentered>
+          {t('insights.data.accuracy')}
+        </AppText>
+      }
     >
       {total && <DataVolumeStrip volume={total} />}
-      <AppText variant="caption" color="textMuted" isCentered>
-        {t('insights.data.accuracy')}
-      </AppText>
     </AppSearchScreen>
   );
 }

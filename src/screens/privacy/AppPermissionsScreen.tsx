@@ -77,6 +77,7 @@ export function AppPermissionsScreen() {
             ...RISK_LEVELS.map(value => ({ value, label: t(`common.levels.${value}`) })),
           ]}
           selectedValue={risk}
+          isGrid
           onSelect={setRisk}
         />
         {scope !== 'installed' && <Notice message={t('privacy.permissions.systemNotice')} />}

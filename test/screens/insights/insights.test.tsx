@@ -123,9 +123,11 @@ it('keeps the search text after a visit to an app’s page', async () => {
 });
 
 it('rounds the chart’s scale up to a whole hour', async () => {
-  await openInsights();
+  await openInsights({
+    preparePhone: phone => addPastUse(phone, CLIPS, '2026-06-08T09:00:00Z', 130),
+  });
 
-  expect(await screen.findByText('2 h', { includeHiddenElements: true })).toBeOnTheScreen();
+  expect(await screen.findByText('3 h', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
 it('shows the time left of a new goal on the app’s page', async () => {
