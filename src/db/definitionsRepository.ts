@@ -9,8 +9,6 @@ export const DEFINITIONS_FORMAT_VERSION = 1;
 type MetadataRow = Row<Omit<DefinitionsSummary, 'indicatorCounts'>> &
   Record<`${IndicatorKind}Count`, number>;
 
-export type DefinitionsRepository = ReturnType<typeof createDefinitionsRepository>;
-
 export function createDefinitionsRepository(database: Database) {
   return {
     /** Rejects if `database` is not a definitions file of the supported format. */

@@ -7,7 +7,7 @@ export interface ProjectFile {
   text: string;
 }
 
-export function readProjectFiles(directory: string, namePattern: RegExp): ProjectFile[] {
+function readProjectFiles(directory: string, namePattern: RegExp): ProjectFile[] {
   return readdirSync(directory, { recursive: true, encoding: 'utf8' })
     .filter(filePath => namePattern.test(filePath))
     .map(filePath => ({ path: filePath.replaceAll(path.sep, '/'), text: readFileSync(path.join(directory, filePath), 'utf8') }));
