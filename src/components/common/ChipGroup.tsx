@@ -59,7 +59,12 @@ export function ChipGroup<Value extends string | number>({
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  target: { minHeight: SIZE.touchTarget, justifyContent: 'center', borderRadius: RADIUS.pill },
+  target: {
+    minHeight: SIZE.touchTarget,
+    justifyContent: 'center',
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.pill,
+  },
   gridChip: { paddingHorizontal: 0 },
   chip: {
     paddingHorizontal: SPACING.base,

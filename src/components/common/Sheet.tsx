@@ -7,17 +7,18 @@ import {
 } from '@gorhom/bottom-sheet';
 import { use, useEffect, useRef, type PropsWithChildren } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
-import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { Easing, interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useLayout } from '../../hooks/useLayout';
 import { useLocale } from '../../hooks/useLocale';
-import { RADIUS, SPACING } from '../../theme/metrics';
+import { ANIMATION_DURATION_MS, RADIUS, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { AppText } from './AppText';
 import { RegisterSheetContext } from './SheetHost';
 
 const MAX_SHEET_WIDTH = 560;
+const SHEET_ANIMATION = { duration: ANIMATION_DURATION_MS, easing: Easing.out(Easing.cubic) };
 
 export interface SheetProps extends PropsWithChildren {
   title: string;
@@ -81,6 +82,7 @@ export function Sheet({ title, isTitleHidden, onClose, children }: SheetProps) {
     <BottomSheetModal
       ref={modalRef}
       stackBehavior="push"
+      animationConfigs={SHEET_ANIMATION}
       topInset={insets.top + SPACING.base}
       android_keyboardInputMode="adjustResize"
       accessible={false}

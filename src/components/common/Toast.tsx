@@ -33,7 +33,11 @@ function Snackbar({
 
   return (
     <View
-      style={[styles.snackbar, hasLargeText && styles.wrapped, { backgroundColor: colors.toast }]}
+      style={[
+        styles.snackbar,
+        hasLargeText && styles.wrapped,
+        { backgroundColor: colors.toast, borderColor: colors.outline },
+      ]}
     >
       <AppText
         role="alert"
@@ -74,6 +78,7 @@ const styles = StyleSheet.create({
     maxWidth: 560,
     flexDirection: 'row',
     alignItems: 'center',
+    borderWidth: 1,
     borderRadius: RADIUS.iconTile,
   },
   wrapped: { flexWrap: 'wrap', justifyContent: 'flex-end' },
