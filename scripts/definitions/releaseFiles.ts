@@ -4,7 +4,7 @@ import path from 'node:path';
 import type { DefinitionsRelease } from '../../src/types/definitions';
 import { readDefinitionsFile } from './readDefinitionsFile';
 
-function describeRelease(filePath: string, version: string): DefinitionsRelease {
+export function describeRelease(filePath: string, version: string): DefinitionsRelease {
   const bytes = readFileSync(filePath);
   const sha256 = createHash('sha256').update(bytes).digest('hex');
   return { version, sha256, sizeBytes: bytes.length };
