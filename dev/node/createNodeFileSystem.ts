@@ -31,8 +31,9 @@ export function createNodeFileSystem(volumePath: string, stateDirectory: string)
     }),
 
     async readDirectory(directoryPath) {
+      const pathPrefix = path.join(directoryPath, path.sep);
       return readdirSync(directoryPath, { withFileTypes: true }).map(child => {
-        const childPath = path.join(directoryPath, child.name);
+        const childPath = pathPrefix + child.name;
         try {
           return convertStats(childPath, lstatSync(childPath));
         } catch {

@@ -5,8 +5,8 @@ import { SECOND_MS } from '../../utils/units';
 const LOOKUP_CONCURRENCY = 32;
 const LOOKUP_TIMEOUT_MS = 5 * SECOND_MS;
 const MAX_CONSECUTIVE_FAILURES = 5;
-// Bounds memory. It is more than a server at 50 ms answers in the 60 s after hashing ends.
-const MAX_PENDING_COUNT = 40_000;
+// Bounds memory when hashing outruns the server. The next scan looks up the hashes that did not fit.
+const MAX_PENDING_COUNT = 30_000;
 
 /** Receives null if the lookup failed or was never made. */
 type LookupCallback = (reputation: HashReputation | null) => void;

@@ -24,7 +24,7 @@ export interface ReputationCheckerDependencies extends Pick<
 }
 
 interface ContentVerdict {
-  content: ItemContent;
+  location: ItemContent['location'];
   reputation: HashReputation | null;
 }
 
@@ -41,7 +41,7 @@ function combineVerdicts(verdicts: ContentVerdict[]): ItemOutcome {
     const classification = classifyReputation(worst.reputation);
     return {
       result: 'threat',
-      detection: { ...classification, ...worst.content.location, matchedBy: 'reputation' },
+      detection: { ...classification, ...worst.location, matchedBy: 'reputation' },
     };
   }
   if (verdicts.some(({ reputation }) => reputation === null)) return { result: 'unverified' };
@@ -79,25 +79,20 @@ export async function createReputationChecker(
     nowMs: number,
   ) {
     const contents = listContents(hashedItem).filter(needsLookup);
+    const contentCount = contents.length;
     const verdicts: ContentVerdict[] = [];
-    for (const content of contents) {
+    for (const { sha256, location } of contents) {
+      const cachedVerdict = cachedVerdicts.get(sha256);
+      // Only a newer verdict withdraws one that reported a threat.
+      const fallback = cachedVerdict && isThreatVerdict(cachedVerdict) ? cachedVerdict : null;
       const collectVerdict = (reputation: HashReputation | null) => {
-        verdicts.push({ content, reputation });
-        if (verdicts.length === contents.length) onOutcome(hashedItem, combineVerdicts(verdicts));
+        verdicts.push({ location, reputation: reputation ?? fallback });
+        if (verdicts.length === contentCount) onOutcome(hashedItem, combineVerdicts(verdicts));
       };
-      const cachedVerdict = cachedVerdicts.get(content.sha256);
-      if (
-        cachedVerdict &&
-        isVerdictFresh(cachedVerdict, hashedItem.item, { nowMs, downloadsPath })
-      ) {
-        collectVerdict(cachedVerdict);
-      } else {
-        // Only a newer verdict withdraws one that reported a threat.
-        const fallback = cachedVerdict && isThreatVerdict(cachedVerdict) ? cachedVerdict : null;
-        lookupQueue.enqueueHash(content.sha256, reputation =>
-          collectVerdict(reputation ?? fallback),
-        );
-      }
+      const isFresh =
+        cachedVerdict && isVerdictFresh(cachedVerdict, hashedItem.item, { nowMs, downloadsPath });
+      if (isFresh) collectVerdict(cachedVerdict);
+      else lookupQueue.enqueueHash(sha256, collectVerdict);
     }
   }
 

@@ -3,7 +3,7 @@ import { AbortError, raceWithSignal } from '../../utils/cancellation';
 import { sumBy } from '../../utils/collections';
 import type { ServiceContext } from '../serviceContext';
 import type { ThreatRecorderOptions } from './createThreatRecorder';
-import { describeTarget, getItemFiles } from './scanItems';
+import { describeTarget, getItemFiles, type ScanItem } from './scanItems';
 import type { ScanStage } from './scanStages';
 import {
   startScanSession,
@@ -46,7 +46,7 @@ export function createScanExecution(dependencies: ScanSessionDependencies, plan:
   const { definitions, clock, diagnostics } = dependencies;
   const { signal } = plan;
   const scanRun: ScanRun = { ...plan.scanRun, directoriesSkipped: 0 };
-  const listedPaths = new Set<string>();
+  const checkedItemLists: ScanItem[][] = [];
   const stages = plan.stages.map(({ name, listItems }) => {
     const progress: Omit<ScanStageProgress, 'processedCount'> = {
       name,
@@ -69,7 +69,7 @@ export function createScanExecution(dependencies: ScanSessionDependencies, plan:
       progress.itemCount = items.length;
       progress.state = 'checking';
       await checkItems(items);
-      for (const file of items.flatMap(getItemFiles)) listedPaths.add(file.path);
+      checkedItemLists.push(items);
       progress.state = 'done';
     }
     await waitForLookups();
@@ -87,7 +87,13 @@ export function createScanExecution(dependencies: ScanSessionDependencies, plan:
   }
 
   return {
-    getListedPaths: (): ReadonlySet<string> => listedPaths,
+    getListedPaths: () =>
+      new Set(
+        checkedItemLists
+          .flat()
+          .flatMap(getItemFiles)
+          .map(file => file.path),
+      ),
 
     getProgress(): ScanProgress {
       const { itemsChecked, itemsSkipped, threatsFound } = session?.getTotals() ?? scanRun;
