@@ -52,7 +52,9 @@ function createInspection(limits: ArchiveLimits, createHash: CreateHash) {
 
   async function inspectArchive(reader: Reader<unknown>, pathPrefix = '', depth = 1) {
     try {
-      for await (const entry of new ZipReader(reader).getEntriesGenerator()) {
+      for await (const entry of new ZipReader(reader, {
+        filenameValidation: 'tolerant',
+      }).getEntriesGenerator()) {
         if (entry.directory) continue;
         entryCount += 1;
         checkLimits();

@@ -38,6 +38,12 @@ it.each(['zip', 'XAPK', 'apks'])('finds a threat inside a .%s file', async exten
   ]);
 });
 
+it('finds a threat in an entry whose name leaves the archive', async () => {
+  const { threats } = await scanArchive(await buildZip({ '../eicar.com': EICAR_TEXT }));
+
+  expect(threats).toMatchObject([{ archiveEntry: '../eicar.com' }]);
+});
+
 it('finds a threat three levels deep', async () => {
   const { threats } = await scanArchive(await nestEicar(3));
 
