@@ -14,7 +14,8 @@ import type { Definitions } from '../../src/types/definitions';
 import { computeSha256 } from '../fakes/content';
 import { createNodeDatabaseDriver } from '../node/createNodeDatabaseDriver';
 import { createNodeFileSystem } from '../node/createNodeFileSystem';
-import { createNodeScanner, type AppRecord } from '../node/createNodeScanner';
+import { createNodeScanner } from '../node/createNodeScanner';
+import type { AppRecord } from '../node/installAppRecords';
 import { createNodeUrlChecker } from '../node/createNodeUrlChecker';
 import { openDefinitionsFile } from '../node/openDefinitionsFile';
 

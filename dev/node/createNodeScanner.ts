@@ -4,7 +4,6 @@ import { openDatabases } from '../../src/db/openDatabases';
 import { createAppService } from '../../src/services/apps/createAppService';
 import { createPermissionService } from '../../src/services/permissions/createPermissionService';
 import { createScanFeature } from '../../src/services/scan/createScanFeature';
-import type { AppInventory, InstalledApp } from '../../src/types/apps';
 import type { ArchiveReader } from '../../src/types/archives';
 import type { ChangeTopic } from '../../src/types/changes';
 import type { WebCrypto } from '../../src/types/crypto';
@@ -20,6 +19,7 @@ import { createFakeDialogs } from '../fakes/createFakeDialogs';
 import { createFakePermissionGateway } from '../fakes/createFakePermissionGateway';
 import { createFakeReputationService } from '../fakes/createFakeReputationServices';
 import { createPhoneState } from '../fakes/createPhoneState';
+import { installAppRecords, restorePackageName, type AppRecord } from './installAppRecords';
 
 export interface NodeScannerOptions {
   fileSystem: FileSystem;
@@ -28,32 +28,6 @@ export interface NodeScannerOptions {
   /** Without it, the scan is offline. */
   reputationService?: ReputationService;
   appRecords?: AppRecord[];
-}
-
-/** An installed app that is known by its hash, with no APK on disk. */
-export interface AppRecord {
-  packageName: string;
-  sha256: string;
-  signerSha1?: string;
-}
-
-const APK_PATH_PREFIX = 'apk:';
-
-function convertAppRecord({ packageName, sha256, signerSha1 }: AppRecord): InstalledApp {
-  return {
-    packageName,
-    label: packageName,
-    uid: 0,
-    versionCode: 0,
-    isSystem: false,
-    isDeviceAdmin: false,
-    hasLauncherIcon: true,
-    installerPackageName: null,
-    installedAtMs: 0,
-    updatedAtMs: 0,
-    apkFiles: [{ path: APK_PATH_PREFIX + sha256, kind: 'file', sizeBytes: 0, modifiedAtMs: 0 }],
-    signerDigests: signerSha1 ? [signerSha1] : [],
-  };
 }
 
 /** The ZIP library is slow to load, and most rescans open no archive. */
@@ -86,27 +60,15 @@ export async function createNodeScanner({
   connectivity.setConnectionType(reputationService ? 'wifi' : 'none');
   permissionGateway.setGranted('storage', true);
 
-  const apps = appRecords.map(convertAppRecord);
-  const hashFile = async (path: string) =>
-    path.startsWith(APK_PATH_PREFIX)
-      ? path.slice(APK_PATH_PREFIX.length)
-      : fileSystem.hashFile(path);
+  const device = installAppRecords(appRecords, fileSystem, definitions);
   const rejectCall = () => Promise.reject(new Error('this call needs a phone'));
-  const appInventory: AppInventory = {
-    listApps: async () => apps,
-    getApp: async packageName => apps.find(app => app.packageName === packageName) ?? null,
-    getIconUri: rejectCall,
-    requestUninstall: rejectCall,
-  };
 
   const { services } = createScanFeature({
-    definitions,
-    fileSystem: { ...fileSystem, hashFile },
+    ...device,
     ...(await openDatabases(databaseDriver)),
     changes,
     connectivity,
-    appInventory,
-    apps: createAppService({ appInventory, changes }),
+    apps: createAppService({ ...device, changes }),
     archiveReader: createLazyArchiveReader(fileSystem),
     clock: createFakeClock(phoneState),
     crypto: webcrypto as WebCrypto,
@@ -119,5 +81,13 @@ export async function createNodeScanner({
     reputationService: reputationService ?? createFakeReputationService(),
     runBackgroundTask: work => work({ taskId: 0, hasForegroundService: true }),
   });
-  return services.scan;
+
+  return {
+    cancelScan: services.scan.cancelScan,
+
+    async runScan(type: 'full' | 'quick') {
+      const { scanRun, threats } = await services.scan.runScan(type);
+      return { scanRun, threats: threats.map(restorePackageName) };
+    },
+  };
 }

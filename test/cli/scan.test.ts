@@ -95,6 +95,38 @@ it('matches a signer of --apps, written as keytool prints it, against --definiti
   ]);
 });
 
+it('reports each entry of --apps when several have one package name', async () => {
+  const appsPath = path.join(workDirectory, 'apps.json');
+  const definitionsPath = path.join(workDirectory, 'definitions.db');
+  const packageName = 'com.example.spy';
+  writeFileSync(
+    appsPath,
+    JSON.stringify(['v1', 'v2'].map(apk => ({ packageName, sha256: computeSha256(apk) }))),
+  );
+  writeDefinitionsFile(definitionsPath, {
+    indicators: [
+      {
+        kind: 'package',
+        value: packageName,
+        detectionName: 'Spy',
+        severity: 'high',
+        category: 'spyware',
+      },
+    ],
+    builtAt: new Date(),
+  });
+
+  const { threats } = await runScanCommand(
+    scanDirectory,
+    '--apps',
+    appsPath,
+    '--definitions',
+    definitionsPath,
+  );
+
+  expect(threats.map(threat => threat.target)).toEqual([packageName, packageName]);
+});
+
 it('names the invalid field of --apps', async () => {
   const appsPath = path.join(workDirectory, 'apps.json');
   writeFileSync(appsPath, JSON.stringify([{ packageName: 'com.example.spy', sha256: 'abc' }]));
