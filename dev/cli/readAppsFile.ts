@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { array, object, string } from 'yup';
-import type { AppRecord } from '../node/createNodeScanner';
+import type { AppRecord } from '../node/installAppRecords';
 
 /** Accepts any letter case, and the colons that keytool prints. */
 function createDigestSchema(digitCount: number) {
