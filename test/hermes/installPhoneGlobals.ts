@@ -20,6 +20,7 @@ class NumberFormat {
   }
 }
 
+/** Formats in UTC, the only timeZone that createFormatters passes. */
 class DateTimeFormat {
   constructor(
     _languageTag: string,
@@ -27,9 +28,9 @@ class DateTimeFormat {
   ) {}
 
   format(date: Date) {
-    if (this.options.hour) return date.toTimeString().slice(0, 5);
-    const dayAndMonth = `${date.getDate()}/${date.getMonth() + 1}`;
-    return this.options.year ? `${dayAndMonth}/${date.getFullYear()}` : dayAndMonth;
+    if (this.options.hour) return date.toISOString().slice(11, 16);
+    const dayAndMonth = `${date.getUTCDate()}/${date.getUTCMonth() + 1}`;
+    return this.options.year ? `${dayAndMonth}/${date.getUTCFullYear()}` : dayAndMonth;
   }
 }
 
