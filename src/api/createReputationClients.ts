@@ -1,5 +1,6 @@
 import type { AxiosInstance } from 'axios';
 import { object, string } from 'yup';
+import { SEVERITIES } from '../types/common';
 import { VERDICTS, type ReputationService, type UrlReputationService } from '../types/reputation';
 import { ENDPOINTS } from './endpoints';
 
@@ -17,8 +18,6 @@ const hashReplySchema = object({
 const urlReplySchema = object({ url: string().required(), verdict: verdictSchema })
   .required()
   .strict();
-
-const SEVERITIES = ['low', 'medium', 'high'] as const;
 
 export function createReputationClients(httpClient: AxiosInstance) {
   const reputationService: ReputationService = {

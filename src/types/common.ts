@@ -1,3 +1,5 @@
 export type Unsubscribe = () => void;
 
-export type Severity = 'low' | 'medium' | 'high';
+export const SEVERITIES = ['low', 'medium', 'high'] as const;
+
+export type Severity = (typeof SEVERITIES)[number];
